@@ -1,0 +1,37 @@
+import type { EpochDay } from '@lekhapal/workbook';
+import type { ComponentType } from 'react';
+
+export interface HtmlViewProps {
+  html: string;
+  accessibilityLabel: string;
+}
+
+export interface DatePickerProps {
+  date: EpochDay;
+  onSelect(date: EpochDay): void;
+  onDismiss(): void;
+}
+
+export interface BarGroup {
+  label: string;
+  bars: { value: number; color: string }[];
+}
+
+export interface BarChartProps {
+  groups: BarGroup[];
+  width: number;
+  height: number;
+  labelColor: string;
+  gridColor: string;
+  formatValue(value: number): string;
+  onPressBar(groupIndex: number, barIndex: number): void;
+}
+
+/** The views that need native code. */
+export interface NativeViews {
+  /** A zoomable page that fills its parent, runs no script and loads nothing. */
+  HtmlView: ComponentType<HtmlViewProps>;
+  /** A dialog that is open while it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>;
+  BarChart: ComponentType<BarChartProps>;
+}

@@ -1,0 +1,68 @@
+import { ACCOUNT_MIGRATIONS } from '../database/account/migrations';
+import { selectDatabaseFileName } from '../database/account/workbookQueries';
+import { BOOKS_MIGRATIONS } from '../database/books/migrations';
+import { createDatabase, type Database } from '../database/database';
+import { type AccountSettings, createAccountSettings } from './accountSettings';
+import type { AppRuntime } from './runtime';
+
+export const DEMO_ACCOUNT_ID = 'demo';
+
+/** The stored data of one Google account, or of the demo. */
+export interface AccountContext {
+  runtime: AppRuntime;
+  accountId: string;
+  isDemo: boolean;
+  database: Database;
+  settings: AccountSettings;
+  /** Returns the same object for the same `workbookId`. */
+  getBooksDatabase(workbookId: string): Database;
+}
+
+export function createAccountContext(
+  runtime: AppRuntime,
+  accountId: string,
+): AccountContext {
+  const { sqlite, keyValueStorage } = runtime.dependencies;
+  const booksDatabases = new Map<string, Database>();
+  const database = createDatabase({
+    sqlite,
+    migrations: ACCOUNT_MIGRATIONS,
+    getFileName: async () => `account-${encodeURIComponent(accountId)}.db`,
+    onCommit: runtime.notifyChange,
+  });
+
+  function createBooksDatabase(workbookId: string): Database {
+    return createDatabase({
+      sqlite,
+      migrations: BOOKS_MIGRATIONS,
+      async getFileName() {
+        const fileName = await database.read(reader =>
+          selectDatabaseFileName(reader, workbookId),
+        );
+        if (fileName === null) {
+          throw new Error(`Workbook ${workbookId} has not been imported`);
+        }
+        return fileName;
+      },
+      onCommit: runtime.notifyChange,
+    });
+  }
+
+  return {
+    runtime,
+    accountId,
+    isDemo: accountId === DEMO_ACCOUNT_ID,
+    database,
+    settings: createAccountSettings(
+      keyValueStorage,
+      accountId,
+      runtime.notifyChange,
+    ),
+    getBooksDatabase(workbookId) {
+      const books =
+        booksDatabases.get(workbookId) ?? createBooksDatabase(workbookId);
+      booksDatabases.set(workbookId, books);
+      return books;
+    },
+  };
+}
