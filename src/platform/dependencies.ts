@@ -1,5 +1,8 @@
 import type { EpochDay, WorkbookSheets } from '@lekhapal/workbook';
+import type { AutoSend } from './autoSend';
 import type { BackgroundTasks } from './backgroundTasks';
+import type { Bubble } from './bubble';
+import type { Contacts } from './contacts';
 import type { Clipboard, Clock, Locale, UrlOpener } from './device';
 import type {
   FileCache,
@@ -7,8 +10,10 @@ import type {
   Printer,
   ShareSheet,
 } from './documentOutput';
+import type { IncomingMessages } from './incomingMessages';
 import type { Messaging } from './messaging';
 import type { Notifications } from './notifications';
+import type { Permissions } from './permissions';
 import type { SignInProvider } from './signIn';
 import type { SqliteDriver } from './sqlite';
 import type { KeyValueStorage, SecretStorage } from './storage';
@@ -35,6 +40,11 @@ export interface AppDependencies {
   printer: Printer;
   shareSheet: ShareSheet;
   messaging: Messaging;
+  incomingMessages: IncomingMessages;
+  autoSend: AutoSend;
+  bubble: Bubble;
+  contacts: Contacts;
+  permissions: Permissions;
   notifications: Notifications;
   backgroundTasks: BackgroundTasks;
   urlOpener: UrlOpener;
