@@ -9,6 +9,9 @@ export const BOOKS_TABLES = [
   // One row. `details` is the `Company` as JSON.
   `CREATE TABLE company (details TEXT NOT NULL)`,
 
+  // One row. `details` is the `SyncCheckpoint` as JSON.
+  `CREATE TABLE sync_checkpoint (details TEXT NOT NULL)`,
+
   `CREATE TABLE ledger_groups (
     group_key INTEGER PRIMARY KEY,
     group_id TEXT NOT NULL UNIQUE,
@@ -63,7 +66,6 @@ export const BOOKS_TABLES = [
   // Vouchers are ordered by (date, number_order, voucher_id); `number_order` sorts 2 before 10.
   // The columns from `main_ledger_key` to `cess_amount` store the result of `getVoucherTotals`.
   // A cancelled voucher has zero amounts, no entries and no inventory lines.
-  // `print_details` is the `VoucherPrintDetails` as JSON.
   `CREATE TABLE vouchers (
     voucher_key INTEGER PRIMARY KEY,
     voucher_id TEXT NOT NULL,
@@ -84,8 +86,13 @@ export const BOOKS_TABLES = [
     igst_amount INTEGER NOT NULL,
     cess_amount INTEGER NOT NULL,
     reference TEXT,
-    narration TEXT,
-    print_details TEXT
+    narration TEXT
+  )`,
+
+  // `details` is the `VoucherPrintDetails` as JSON. A separate table keeps scans of `vouchers` short.
+  `CREATE TABLE voucher_print_details (
+    voucher_key INTEGER PRIMARY KEY,
+    details TEXT NOT NULL
   )`,
 
   `CREATE TABLE entries (
