@@ -1,0 +1,42 @@
+import type { SqlReader, SqlValue } from '../platform/sqlite';
+
+/** SQL text with the values of its placeholders. */
+export interface SqlFragment {
+  text: string;
+  parameters: SqlValue[];
+}
+
+/** Wraps trusted SQL text, such as an identifier. Never pass user input as `text`. */
+export function createRawSql(text: string): SqlFragment {
+  return { text, parameters: [] };
+}
+
+function convertToFragment(value: SqlFragment | string | number): SqlFragment {
+  if (typeof value === 'object') {
+    return value;
+  }
+  // Android binds the parameters of a SELECT as text.
+  const text = typeof value === 'number' ? 'CAST(? AS INTEGER)' : '?';
+  return { text, parameters: [value] };
+}
+
+/** A template tag that binds strings and integers as parameters, and inlines nested fragments. */
+export function sql(
+  texts: TemplateStringsArray,
+  ...values: (SqlFragment | string | number)[]
+): SqlFragment {
+  const result = createRawSql(texts[0]);
+  values.forEach((value, index) => {
+    const fragment = convertToFragment(value);
+    result.text += fragment.text + texts[index + 1];
+    result.parameters.push(...fragment.parameters);
+  });
+  return result;
+}
+
+export function selectRows<Row>(
+  reader: SqlReader,
+  statement: SqlFragment,
+): Promise<Row[]> {
+  return reader.query<Row>(statement.text, statement.parameters);
+}
