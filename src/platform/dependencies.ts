@@ -1,4 +1,5 @@
 import type { EpochDay, WorkbookSheets } from '@lekhapal/workbook';
+import type { AuthApi } from './authApi';
 import type { AutoSend } from './autoSend';
 import type { BackgroundTasks } from './backgroundTasks';
 import type { Bubble } from './bubble';
@@ -20,7 +21,6 @@ import type { KeyValueStorage, SecretStorage } from './storage';
 import type { NativeViews } from './views';
 
 export interface ServiceUrls {
-  licenceServer: string;
   /** The origin that serves `/drive/v3`. */
   drive: string;
   /** The origin that serves `/v4/spreadsheets`. */
@@ -35,6 +35,7 @@ export interface AppDependencies {
   keyValueStorage: KeyValueStorage;
   secretStorage: SecretStorage;
   signIn: SignInProvider;
+  authApi: AuthApi;
   fileCache: FileCache;
   pdfRenderer: PdfRenderer;
   printer: Printer;

@@ -9,7 +9,11 @@ export interface SqlReader {
 }
 
 export interface SqlWriter extends SqlReader {
-  /** Runs one statement that returns no rows. */
+  /**
+   * Runs one statement that returns no rows. Android keeps the types of `parameters` only if the
+   * first word is INSERT, UPDATE or DELETE; it binds others, such as REPLACE and WITH, as `query`
+   * does. Any ROLLBACK ends the whole transaction, so savepoints are not available.
+   */
   execute(sql: string, parameters?: readonly SqlValue[]): Promise<void>;
 }
 
