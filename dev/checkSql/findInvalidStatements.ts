@@ -1,0 +1,55 @@
+import { spawnSync } from 'node:child_process';
+
+export interface InvalidStatement {
+  sql: string;
+  message: string;
+}
+
+function isCreateStatement(sql: string): boolean {
+  return /^\s*CREATE\b/i.test(sql);
+}
+
+function countLines(text: string): number {
+  return text.split('\n').length;
+}
+
+/**
+ * Compiles `statements` with the sqlite3 shell at `sqlitePath`. The CREATE statements run first, in
+ * their order, to build the schema. The others only go through EXPLAIN.
+ */
+export function findInvalidStatements(
+  sqlitePath: string,
+  statements: string[],
+): InvalidStatement[] {
+  const sqlByLineNumber = new Map<number, string>();
+  let script = '';
+  let lineNumber = 1;
+  for (const sql of [
+    ...statements.filter(isCreateStatement),
+    ...statements.filter(statement => !isCreateStatement(statement)),
+  ]) {
+    const command = `${isCreateStatement(sql) ? '' : 'EXPLAIN '}${sql.trim()};`;
+    sqlByLineNumber.set(lineNumber, sql);
+    lineNumber += countLines(command);
+    script += `${command}\n`;
+  }
+
+  const { error, status, stderr } = spawnSync(sqlitePath, [':memory:'], {
+    input: script,
+    encoding: 'utf8',
+    stdio: ['pipe', 'ignore', 'pipe'],
+  });
+  if (error) {
+    throw error;
+  }
+  const invalidStatements = [...stderr.matchAll(/near line (\d+): (.*)/g)].map(
+    ([, line, message]) => ({
+      sql: sqlByLineNumber.get(Number(line)) ?? `line ${line}`,
+      message,
+    }),
+  );
+  if (status !== 0 && invalidStatements.length === 0) {
+    throw new Error(`${sqlitePath} exited with status ${status}: ${stderr}`);
+  }
+  return invalidStatements;
+}
