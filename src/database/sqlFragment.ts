@@ -1,4 +1,5 @@
 import type { SqlReader, SqlValue } from '../platform/sqlite';
+import { buildPlaceholders } from './insertRows';
 
 /** SQL text with the values of its placeholders. */
 export interface SqlFragment {
@@ -32,6 +33,11 @@ export function sql(
     result.parameters.push(...fragment.parameters);
   });
   return result;
+}
+
+/** Returns the content of an `IN (…)` list. */
+export function joinValues(values: readonly string[]): SqlFragment {
+  return { text: buildPlaceholders(values.length), parameters: [...values] };
 }
 
 export function selectRows<Row>(

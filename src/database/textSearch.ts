@@ -1,9 +1,29 @@
 import { sql, type SqlFragment } from './sqlFragment';
 
-/** True if `expression` contains `searchText` literally, ignoring the case of Latin letters. */
+/** Keeps a pasted paragraph within the limit of 999 parameters. Later words are ignored. */
+const MAX_WORD_COUNT = 20;
+
+/** True if `buildWordCondition` holds for every word of `searchText`, and so for a blank one. */
+export function buildEveryWordCondition(
+  searchText: string,
+  buildWordCondition: (word: string) => SqlFragment,
+): SqlFragment {
+  const words: string[] = searchText.match(/\S+/g) ?? [];
+  return words
+    .slice(0, MAX_WORD_COUNT)
+    .reduce(
+      (condition, word) => sql`${condition} AND (${buildWordCondition(word)})`,
+      sql`1`,
+    );
+}
+
+/** True if `expression` contains every word of `searchText`, ignoring the case of Latin letters. */
 export function buildContainsCondition(
   expression: SqlFragment,
   searchText: string,
 ): SqlFragment {
-  return sql`instr(lower(${expression}), lower(${searchText})) > 0`;
+  return buildEveryWordCondition(
+    searchText,
+    word => sql`instr(lower(${expression}), lower(${word})) > 0`,
+  );
 }

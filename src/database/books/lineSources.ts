@@ -1,0 +1,66 @@
+import { sql, type SqlFragment } from '../sqlFragment';
+import type { LineSource } from './voucherRowQueries';
+
+/** Who reads a statement. A party must not learn the name of another party, a lender or a partner. */
+export type StatementAudience = 'owner' | 'party';
+
+const IS_IMPERSONAL = sql`(other_ledger.role IN ('cash', 'bank', 'tax')
+  OR other_ledger.nature IN ('income', 'expense'))`;
+
+/** Names the ledger of the largest entry on the opposite side, as Tally does. */
+function buildParticulars(
+  ledgerKey: SqlFragment,
+  audience: StatementAudience,
+): SqlFragment {
+  return sql`(
+    SELECT other_ledger.name FROM entries AS other
+    CROSS JOIN ledgers AS other_ledger ON other_ledger.ledger_key = other.ledger_key
+    WHERE other.voucher_key = page.voucher_key AND other.ledger_key <> ${ledgerKey}
+      AND (other.amount < 0) <> (page.amount < 0)
+      AND ${audience === 'party' ? IS_IMPERSONAL : sql`1`}
+    ORDER BY abs(other.amount) DESC, other.line_index LIMIT 1
+  )`;
+}
+
+/** Adds the column `amount` to each row. */
+export function createLedgerLineSource(
+  ledgerId: string,
+  audience: StatementAudience,
+): LineSource {
+  const ledgerKey = sql`(SELECT ledger_key FROM ledgers WHERE ledger_id = ${ledgerId})`;
+  return {
+    table: sql`entries`,
+    condition: sql`line.ledger_key = ${ledgerKey}`,
+    change: sql`line.amount`,
+    amount: sql`line.amount`,
+    sumColumns: sql`sum(line.amount) AS amount`,
+    resultColumns: sql`page.amount, ${buildParticulars(ledgerKey, audience)} AS particulars`,
+    buildTotalBefore: date => sql`coalesce((
+      SELECT debit_total - credit_total FROM ledger_cumulative_totals
+      WHERE ledger_key = ${ledgerKey} AND date < ${date} ORDER BY date DESC LIMIT 1
+    ), 0)`,
+  };
+}
+
+/** Adds the columns of a `StockFlow` to each row. Leaves out lines that move no stock. */
+export function createItemLineSource(itemId: string): LineSource {
+  const itemKey = sql`(SELECT item_key FROM stock_items WHERE item_id = ${itemId})`;
+  return {
+    table: sql`inventory_lines`,
+    condition: sql`line.item_key = ${itemKey}
+      AND (line.stock_quantity <> 0 OR line.stock_value <> 0)`,
+    change: sql`CASE line.direction WHEN 'in' THEN line.stock_quantity ELSE -line.stock_quantity END`,
+    amount: sql`line.stock_value`,
+    sumColumns: sql`
+      sum((line.direction = 'in') * line.stock_quantity) AS inwardQuantity,
+      sum((line.direction = 'in') * line.stock_value) AS inwardValue,
+      sum((line.direction = 'out') * line.stock_quantity) AS outwardQuantity,
+      sum((line.direction = 'out') * line.stock_value) AS outwardValue`,
+    resultColumns: sql`inwardQuantity, inwardValue, outwardQuantity, outwardValue,
+      (SELECT name FROM ledgers WHERE ledger_key = voucher.main_ledger_key) AS particulars`,
+    buildTotalBefore: date => sql`coalesce((
+      SELECT inward_quantity - outward_quantity FROM item_cumulative_totals
+      WHERE item_key = ${itemKey} AND date < ${date} ORDER BY date DESC LIMIT 1
+    ), 0)`,
+  };
+}

@@ -1,0 +1,131 @@
+import type { EpochDay, VoucherType } from '@lekhapal/workbook';
+import type { Period } from '../../accounting/periods';
+import type { SqlReader } from '../../platform/sqlite';
+import { joinValues, selectRows, sql, type SqlFragment } from '../sqlFragment';
+import { buildVoucherSearchCondition } from './voucherSearch';
+
+/** The entries of one ledger or the inventory lines of one item, which a report lists by voucher. */
+export interface LineSource {
+  /** The table, which the other members call `line`. */
+  table: SqlFragment;
+  condition: SqlFragment;
+  /** What a line adds to the running balance. */
+  change: SqlFragment;
+  /** The paise of a line. A search matches their sum. */
+  amount: SqlFragment;
+  /** Named aggregates over a voucher's lines. */
+  sumColumns: SqlFragment;
+  /** `particulars` and the report's own columns, over `voucher` and the `sumColumns` of `page`. */
+  resultColumns: SqlFragment;
+  /** Returns the sum of `change` over all lines before `date`. */
+  buildTotalBefore(date: SqlFragment): SqlFragment;
+}
+
+export interface VoucherRowFilter {
+  period: Period;
+  searchText?: string;
+  voucherType?: VoucherType;
+}
+
+export interface VoucherSortKey {
+  date: EpochDay;
+  numberOrder: string;
+  voucherId: string;
+}
+
+export interface VoucherRow extends VoucherSortKey {
+  voucherNumber: string;
+  voucherType: VoucherType;
+  typeName: string | null;
+  reference: string | null;
+  narration: string | null;
+  particulars: string | null;
+  change: number;
+}
+
+interface RowRange {
+  after: VoucherSortKey | null;
+  limit: number;
+}
+
+function buildFollowsCondition(key: VoucherSortKey | null): SqlFragment {
+  return key
+    ? sql`(voucher.date, voucher.number_order, voucher.voucher_id)
+      > (${key.date}, ${key.numberOrder}, ${key.voucherId})`
+    : sql`1`;
+}
+
+/** Returns the clauses from FROM to HAVING that group the lines by voucher, in index order. */
+function buildVoucherGroups(
+  source: LineSource,
+  { searchText = '', voucherType }: VoucherRowFilter,
+  rangeCondition: SqlFragment,
+): SqlFragment {
+  return sql`FROM ${source.table} AS line
+    CROSS JOIN vouchers AS voucher ON voucher.voucher_key = line.voucher_key
+    WHERE ${source.condition} AND ${rangeCondition}
+      AND ${voucherType ? sql`voucher.type = ${voucherType}` : sql`1`}
+    GROUP BY line.date, line.voucher_key
+    HAVING ${buildVoucherSearchCondition(searchText, sql`sum(${source.amount})`)}`;
+}
+
+/** Ends the range on the first day that fills the page, so that SQLite sorts only a few days. */
+function buildPageCondition(
+  source: LineSource,
+  filter: VoucherRowFilter,
+  { after, limit }: RowRange,
+): SqlFragment {
+  const { from, to } = filter.period;
+  const isUnreadDay = sql`line.date BETWEEN ${after ? after.date + 1 : from} AND ${to}`;
+  return sql`line.date BETWEEN ${after?.date ?? from} AND coalesce((
+      SELECT line.date ${buildVoucherGroups(source, filter, isUnreadDay)}
+      ORDER BY line.date, line.voucher_key LIMIT 1 OFFSET ${limit - 1}
+    ), ${to}) AND ${buildFollowsCondition(after)}`;
+}
+
+/** Returns one row for each voucher, by date, number and id. Without `range` it returns all of them. */
+export function selectVoucherRows<Row extends VoucherRow>(
+  reader: SqlReader,
+  source: LineSource,
+  filter: VoucherRowFilter,
+  range?: RowRange,
+): Promise<Row[]> {
+  const rangeCondition = range
+    ? buildPageCondition(source, filter, range)
+    : sql`line.date BETWEEN ${filter.period.from} AND ${filter.period.to}`;
+  return selectRows(
+    reader,
+    sql`SELECT page.change, voucher.date, voucher.number_order AS numberOrder,
+      voucher.voucher_id AS voucherId, voucher.number AS voucherNumber, voucher.type AS voucherType,
+      voucher.type_name AS typeName, voucher.reference, voucher.narration,
+      ${source.resultColumns}
+    FROM (
+      SELECT line.voucher_key, sum(${source.change}) AS change, ${source.sumColumns}
+      ${buildVoucherGroups(source, filter, rangeCondition)}
+      ORDER BY line.date, voucher.number_order, voucher.voucher_id LIMIT ${range?.limit ?? -1}
+    ) AS page
+    CROSS JOIN vouchers AS voucher ON voucher.voucher_key = page.voucher_key
+    ORDER BY voucher.date, voucher.number_order, voucher.voucher_id`,
+  );
+}
+
+/** Returns the sum of `change` from the day `from` up to and including each of `voucherIds`, in row order. */
+export async function selectRunningTotals(
+  reader: SqlReader,
+  source: LineSource,
+  from: EpochDay,
+  voucherIds: string[],
+): Promise<number[]> {
+  const rows = await selectRows<{ total: number }>(
+    reader,
+    sql`SELECT ${source.buildTotalBefore(sql`listed.date`)} - ${source.buildTotalBefore(sql`${from}`)} + (
+        SELECT sum(${source.change}) FROM ${source.table} AS line
+        CROSS JOIN vouchers AS voucher ON voucher.voucher_key = line.voucher_key
+        WHERE ${source.condition} AND line.date = listed.date
+          AND (voucher.number_order, voucher.voucher_id) <= (listed.number_order, listed.voucher_id)
+      ) AS total
+    FROM vouchers AS listed WHERE listed.voucher_id IN (${joinValues(voucherIds)})
+    ORDER BY listed.date, listed.number_order, listed.voucher_id`,
+  );
+  return rows.map(row => row.total);
+}
