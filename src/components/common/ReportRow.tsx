@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type ColorName, MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface ReportRowProps {
+  title: string;
+  subtitle?: string;
+  /** Never cut or wrapped. */
+  amount?: string;
+  amountCaption?: string;
+  amountColor?: ColorName;
+  /** The indentation level of the title. */
+  depth?: number;
+  isEmphasized?: boolean;
+  onPress?(): void;
+  /** A further line across the whole row. */
+  children?: ReactNode;
+}
+
+export function ReportRow({
+  title,
+  subtitle,
+  amount,
+  amountCaption,
+  amountColor,
+  depth = 0,
+  isEmphasized = false,
+  onPress,
+  children,
+}: ReportRowProps): ReactElement {
+  const content = (
+    <>
+      <View style={styles.columns}>
+        <View style={[styles.titles, { paddingLeft: depth * spacing.medium }]}>
+          <AppText variant={isEmphasized ? 'strong' : 'body'} numberOfLines={2}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        <View style={styles.amounts}>
+          {amount ? (
+            <AppText
+              variant={isEmphasized ? 'smallFigure' : 'amount'}
+              color={amountColor}
+            >
+              {amount}
+            </AppText>
+          ) : null}
+          {amountCaption ? (
+            <AppText variant="caption" color="secondaryText">
+              {amountCaption}
+            </AppText>
+          ) : null}
+        </View>
+      </View>
+      {children}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    gap: spacing.tiny,
+    paddingHorizontal: spacing.medium,
+    paddingVertical: spacing.small,
+  },
+  columns: { flexDirection: 'row', gap: spacing.small },
+  titles: { flex: 1 },
+  amounts: { alignItems: 'flex-end' },
+});
