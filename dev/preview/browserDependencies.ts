@@ -1,0 +1,72 @@
+import type { WorkbookSheets } from '@lekhapal/workbook';
+import axios from 'axios';
+import type { AppDependencies } from '../../src/platform/dependencies';
+import type { Messaging } from '../../src/platform/messaging';
+import type { Notifications } from '../../src/platform/notifications';
+import { createAuthApi } from '../../src/api/authApi';
+import { createFakeBackgroundTasks } from '../../test/fakes/backgroundTasks';
+import { createFakeBotDependencies } from '../../test/fakes/botDependencies';
+import { createFakeNotifications } from '../../test/fakes/notifications';
+import { createFakeSignIn } from '../../test/fakes/signIn';
+import { browserDocumentOutput } from './browserDocumentOutput';
+import { browserSqlite } from './browserSqlite';
+import { browserKeyValueStorage, browserSecretStorage } from './browserStorage';
+import { browserViews } from './browserViews';
+import { logDeviceEvent } from './DeviceLog';
+import { WORKBOOK_PATH } from './previewPaths';
+
+const loggingMessaging: Messaging = {
+  getInstalledApps: async () => ['whatsapp'],
+  shareFileToChat: async (target, file, message) =>
+    logDeviceEvent({
+      text: `WhatsApp to ${target.mobileNumber}:\n${message}`,
+      file,
+    }),
+  openChat: async (target, message) =>
+    logDeviceEvent({ text: `WhatsApp to ${target.mobileNumber}:\n${message}` }),
+};
+
+function createLoggingNotifications(): Notifications {
+  const notifications = createFakeNotifications();
+  return {
+    ...notifications,
+    showNotification: async ({ topic, title, body }) =>
+      logDeviceEvent({
+        text: `Notification: ${title}\n${body}`,
+        onPress: () => notifications.pressNotification(topic),
+      }),
+  };
+}
+
+export function createBrowserDependencies(): AppDependencies {
+  return {
+    ...browserDocumentOutput,
+    ...createFakeBotDependencies(),
+    sqlite: browserSqlite,
+    keyValueStorage: browserKeyValueStorage,
+    secretStorage: browserSecretStorage,
+    signIn: createFakeSignIn(),
+    authApi: createAuthApi('offline://x'),
+    messaging: loggingMessaging,
+    notifications: createLoggingNotifications(),
+    backgroundTasks: createFakeBackgroundTasks(),
+    urlOpener: {
+      openUrl: async url => logDeviceEvent({ text: `Opened ${url}` }),
+    },
+    clipboard: { copyText: text => navigator.clipboard.writeText(text) },
+    locale: {
+      getLanguageCodes: () => navigator.languages.map(tag => tag.split('-')[0]),
+    },
+    clock: { getTimestamp: Date.now },
+    serviceUrls: {
+      drive: 'offline://x',
+      sheets: 'offline://x',
+      supportChat: 'https://support.example/chat',
+    },
+    views: browserViews,
+    async loadDemoWorkbook() {
+      const response = await axios.get<WorkbookSheets | null>(WORKBOOK_PATH);
+      return response.data ?? {};
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { CompanyProvider } from '../components/common/CompanyProvider';
+import { LoadingState } from '../components/common/LoadingState';
+import { useSessionLifecycle } from '../hooks/auth/useSessionLifecycle';
+import { useAutomaticSync } from '../hooks/sync/useAutomaticSync';
+import { useAppSelector } from '../hooks/useStore';
+import { SCREENS } from './screens';
+import { ScreenStack } from './ScreenStack';
+
+/** Runs while a company is open, whichever screen is visible. */
+function CompanyEffects(): null {
+  useAutomaticSync();
+  return null;
+}
+
+/** Each `key` starts a new stack, so no screen outlives its account or company. */
+export function RootNavigator(): ReactElement {
+  useSessionLifecycle();
+  const { isRestoring, accountId } = useAppSelector(state => state.session);
+  const activeCompany = useAppSelector(state => state.company.activeCompany);
+
+  if (isRestoring) {
+    return <LoadingState />;
+  }
+  if (accountId === null) {
+    return (
+      <ScreenStack
+        key="login"
+        screens={SCREENS}
+        initialRoutes={[{ name: 'Login' }]}
+      />
+    );
+  }
+  if (activeCompany === null) {
+    return (
+      <ScreenStack
+        key={accountId}
+        screens={SCREENS}
+        initialRoutes={[{ name: 'CompanyPicker' }]}
+      />
+    );
+  }
+  return (
+    <CompanyProvider key={`${accountId}/${activeCompany.workbookId}`}>
+      <ScreenStack screens={SCREENS} initialRoutes={[{ name: 'Home' }]}>
+        <CompanyEffects />
+      </ScreenStack>
+    </CompanyProvider>
+  );
+}
