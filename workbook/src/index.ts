@@ -1,1 +1,49 @@
+export {
+  formatIsoDate,
+  MILLISECONDS_PER_DAY,
+  parseDateText,
+} from './cells/dateCodecs';
+export { PAISE_PER_RUPEE } from './cells/numberCodecs';
+export { createVoucherHasher, hashText, type VoucherHasher } from './digests';
+export * from './driveFile';
+export {
+  MAX_ERROR_COUNT,
+  WorkbookError,
+  type WorkbookIssue,
+  type WorkbookIssueCode,
+} from './issues';
+export { LIMITS } from './limits';
+export { parseMobileCell, parseTypedMobileNumber } from './mobileNumbers';
+export { parseBalances } from './parse/balances';
+export { parseCompany, parseExportStatus } from './parse/company';
+export {
+  assertGridSizesWithinLimits,
+  getWorkbookLayout,
+  type Partition,
+  type WorkbookLayout,
+} from './parse/layout';
+export { parseManifest } from './parse/manifest';
+export { getKnownIds, parseMasters } from './parse/masters';
+export { parsePartition } from './parse/partition';
+export { parseWorkbook, parseWorkbookJson } from './parse/workbook';
+export {
+  findPredefinedGroup,
+  PREDEFINED_GROUPS,
+  PROFIT_AND_LOSS_LEDGER_NAME,
+} from './predefinedGroups';
+export {
+  createManifestRows,
+  serializeBalances,
+  serializeBooks,
+  serializeCompany,
+  serializeManifest,
+  serializeMasters,
+} from './serialize/books';
+export {
+  getPartitionName,
+  groupVouchersByPartition,
+  serializePartition,
+} from './serialize/partitions';
+export { classifySheetTitle, type SheetKind } from './sheets/titles';
+export { getDefaultStockEffect } from './stockEffect';
 export * from './types';

@@ -246,3 +246,26 @@ export interface Books {
   ledgerBalances: LedgerBalance[];
   stockBalances: StockBalance[];
 }
+
+export type Masters = Pick<
+  Books,
+  'groups' | 'ledgers' | 'stockGroups' | 'stockItems' | 'openingBills'
+>;
+
+export type Balances = Pick<Books, 'ledgerBalances' | 'stockBalances'>;
+
+export interface ManifestRow {
+  sheet: string;
+  /** Excludes the header row. */
+  rowCount: number;
+  digest: string;
+}
+
+/** A Set of ids, or a Map keyed by id. */
+export type IdLookup = Pick<ReadonlySet<string>, 'has'>;
+
+/** The masters that vouchers and balances may refer to. */
+export interface KnownIds {
+  ledgerIds: IdLookup;
+  itemIds: IdLookup;
+}

@@ -1,0 +1,20 @@
+const MAX_CACHE_SIZE = 100_000;
+
+/** Caches the results of a pure function. The cache is emptied when it reaches `MAX_CACHE_SIZE`. */
+export function memoize<Argument, Result extends string | number | null>(
+  compute: (argument: Argument) => Result,
+): (argument: Argument) => Result {
+  const cache = new Map<Argument, Result>();
+  return argument => {
+    const cachedResult = cache.get(argument);
+    if (cachedResult !== undefined) {
+      return cachedResult;
+    }
+    if (cache.size >= MAX_CACHE_SIZE) {
+      cache.clear();
+    }
+    const result = compute(argument);
+    cache.set(argument, result);
+    return result;
+  };
+}

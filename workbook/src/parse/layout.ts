@@ -1,0 +1,133 @@
+import {
+  collectIssues,
+  WorkbookError,
+  type IssueCollector,
+  type WorkbookIssueCode,
+} from '../issues';
+import { LIMITS } from '../limits';
+import {
+  BALANCE_KINDS,
+  classifySheetTitle,
+  CONTROL_KINDS,
+  formatSheetTitle,
+  getCanonicalTitle,
+  isPartitionKind,
+  MASTER_KINDS,
+  PARTITION_KINDS,
+  REQUIRED_KINDS,
+  type SheetKind,
+} from '../sheets/titles';
+
+export interface Partition {
+  /** The suffix of its sheets' titles, such as `2026-04`, or ''. */
+  name: string;
+  titles: string[];
+}
+
+/** A workbook's own sheet titles, grouped by the function that parses them. */
+export interface WorkbookLayout {
+  /** Company, and Manifest if the workbook has one. */
+  controlTitles: string[];
+  masterTitles: string[];
+  balanceTitles: string[];
+  /** Sorted by name. */
+  partitions: Partition[];
+}
+
+const ROW_LIMITS: Partial<
+  Record<SheetKind, { code: WorkbookIssueCode; limit: number }>
+> = {
+  Vouchers: { code: 'tooManyVouchers', limit: LIMITS.voucherCount },
+  Ledgers: { code: 'tooManyLedgers', limit: LIMITS.ledgerCount },
+  StockItems: { code: 'tooManyItems', limit: LIMITS.itemCount },
+};
+
+function indexByCanonicalTitle(
+  titles: string[],
+  issues: IssueCollector,
+): Map<string, string> {
+  const titlesByCanonicalTitle = new Map<string, string>();
+  for (const title of titles) {
+    const canonicalTitle = getCanonicalTitle(title);
+    if (canonicalTitle === null) {
+      continue;
+    }
+    const earlierTitle = titlesByCanonicalTitle.get(canonicalTitle);
+    if (earlierTitle !== undefined) {
+      issues.addError({
+        code: 'duplicateSheet',
+        sheet: title,
+        value: earlierTitle,
+      });
+    }
+    titlesByCanonicalTitle.set(canonicalTitle, title);
+  }
+  return titlesByCanonicalTitle;
+}
+
+function getPartitionNames(titles: string[]): string[] {
+  const names = titles.flatMap(title => {
+    const identity = classifySheetTitle(title);
+    return identity && isPartitionKind(identity.kind)
+      ? [identity.partitionName]
+      : [];
+  });
+  return names.length === 0 ? [''] : [...new Set(names)].sort();
+}
+
+/** Throws a `WorkbookError` if a required sheet is missing or two titles name the same sheet. */
+export function getWorkbookLayout(titles: string[]): WorkbookLayout {
+  return collectIssues(issues => {
+    const titlesByCanonicalTitle = indexByCanonicalTitle(titles, issues);
+
+    function selectTitles(
+      kinds: readonly SheetKind[],
+      partitionName = '',
+    ): string[] {
+      return kinds.flatMap(kind => {
+        const canonicalTitle = formatSheetTitle(kind, partitionName);
+        const title = titlesByCanonicalTitle.get(canonicalTitle);
+        if (title === undefined && REQUIRED_KINDS.includes(kind)) {
+          issues.addError({ code: 'missingSheet', sheet: canonicalTitle });
+        }
+        return title ?? [];
+      });
+    }
+
+    return {
+      controlTitles: selectTitles(CONTROL_KINDS),
+      masterTitles: selectTitles(MASTER_KINDS),
+      balanceTitles: selectTitles(BALANCE_KINDS),
+      partitions: getPartitionNames(titles).map(name => ({
+        name,
+        titles: selectTitles(PARTITION_KINDS, name),
+      })),
+    };
+  });
+}
+
+/** Throws a `WorkbookError` if a company cannot have `rowCount` data rows of `kind`. */
+export function assertRowCountWithinLimit(
+  kind: SheetKind,
+  rowCount: number,
+): void {
+  const rowLimit = ROW_LIMITS[kind];
+  if (rowLimit && rowCount > rowLimit.limit) {
+    throw new WorkbookError([rowLimit]);
+  }
+}
+
+/** Refuses an oversized company before its rows are downloaded. `rowCount` includes the header. */
+export function assertGridSizesWithinLimits(
+  grids: readonly { title: string; rowCount: number }[],
+): void {
+  const rowCountsByKind = new Map<SheetKind, number>();
+  for (const { title, rowCount } of grids) {
+    const kind = classifySheetTitle(title)?.kind;
+    if (kind) {
+      const totalRowCount = (rowCountsByKind.get(kind) ?? 0) + rowCount - 1;
+      assertRowCountWithinLimit(kind, totalRowCount);
+      rowCountsByKind.set(kind, totalRowCount);
+    }
+  }
+}
