@@ -119,7 +119,7 @@ export function selectStockGroups(
   reader: SqlReader,
 ): Promise<{ name: string; parentName: string | null }[]> {
   return reader.query(
-    'SELECT name, parent_name AS parentName FROM stock_groups',
+    'SELECT name, parent_name AS parentName FROM stock_groups ORDER BY name COLLATE NOCASE',
   );
 }
 

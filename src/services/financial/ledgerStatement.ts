@@ -7,12 +7,12 @@ import {
 import type { VoucherRowFilter } from '../../database/books/voucherRowQueries';
 import type { SqlReader } from '../../platform/sqlite';
 import type { CompanyContext } from '../companyContext';
+import type { Page } from '../page';
 import { readLedgerBalances } from './ledgerBalances';
 import {
   readAllRows,
   readRowPage,
   type RowCursor,
-  type RowPage,
   type RunningRow,
   type RunningRowQuery,
 } from './runningRows';
@@ -34,7 +34,10 @@ export interface LedgerStatement {
   rows: StatementRow[];
 }
 
-export type StatementPage = LedgerStatement & RowPage<StatementRow>;
+export interface StatementPage extends Page<StatementRow, RowCursor> {
+  /** Null if the ledger does not exist. */
+  balance: LedgerPeriodBalance | null;
+}
 
 async function readBalance(
   reader: SqlReader,
@@ -58,16 +61,15 @@ function createRowQuery(
   };
 }
 
-/** Returns the rows after `cursor`, or null if the ledger does not exist. */
 export function getStatementPage(
   company: CompanyContext,
   request: StatementRequest,
   cursor: RowCursor | null,
-): Promise<StatementPage | null> {
+): Promise<StatementPage> {
   return company.books.read(async reader => {
     const balance = await readBalance(reader, request);
     if (!balance) {
-      return null;
+      return { balance, rows: [], nextCursor: null };
     }
     const query = createRowQuery(request, balance);
     return {

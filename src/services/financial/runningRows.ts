@@ -7,6 +7,7 @@ import {
   type VoucherSortKey,
 } from '../../database/books/voucherRowQueries';
 import type { SqlReader } from '../../platform/sqlite';
+import type { Page } from '../page';
 
 export const PAGE_ROW_COUNT = 30;
 
@@ -16,11 +17,6 @@ export interface RunningRow extends VoucherRow {
 }
 
 export type RowCursor = VoucherSortKey & Pick<RunningRow, 'runningBalance'>;
-
-export interface RowPage<Row> {
-  rows: Row[];
-  nextCursor: RowCursor | null;
-}
 
 export interface RunningRowQuery {
   source: LineSource;
@@ -47,7 +43,7 @@ export async function readRowPage<Row extends RunningRow>(
   reader: SqlReader,
   { source, filter, openingBalance }: RunningRowQuery,
   cursor: RowCursor | null,
-): Promise<RowPage<Row>> {
+): Promise<Page<Row, RowCursor>> {
   // The extra row shows whether another page follows.
   const selectedRows = await selectVoucherRows<Row>(reader, source, filter, {
     after: cursor,

@@ -1,0 +1,59 @@
+import type { Company } from '@lekhapal/workbook';
+import type { i18n as I18n } from 'i18next';
+import type { Period } from '../../accounting/periods';
+import { getPeriodClose, getYearClose } from '../../accounting/revenueClose';
+import type { BalanceQuery } from '../../database/books/balanceQueries';
+import { selectCompany } from '../../database/books/companyQueries';
+import type { SqlReader } from '../../platform/sqlite';
+import type { CompanyContext } from '../companyContext';
+import type { ReportBasis, RowFilter } from './balanceRows';
+
+export interface ReportRequest {
+  period: Period;
+  /** Narrows the rows. The totals stay those of the whole report. */
+  searchText?: string;
+}
+
+/** The choices of Trial Balance and Group Summary. */
+export interface BalanceViewOptions {
+  /** Adds the opening balance and the period's debits and credits to each row. */
+  hasMovement?: boolean;
+  includesEmptyRows?: boolean;
+}
+
+/** What the parts of one financial report share while it is read. */
+export interface ReportContext extends BalanceQuery, RowFilter {
+  reader: SqlReader;
+  i18n: I18n;
+  details: Company;
+  basis: ReportBasis;
+}
+
+/** Runs `readReport` on one consistent state of the books. */
+export function runReport<Report>(
+  company: CompanyContext,
+  basis: ReportBasis,
+  {
+    period,
+    searchText = '',
+    hasMovement = false,
+    includesEmptyRows = false,
+  }: ReportRequest & BalanceViewOptions,
+  readReport: (context: ReportContext) => Promise<Report>,
+): Promise<Report> {
+  return company.books.read(async reader => {
+    const details = await selectCompany(reader);
+    const getClose = basis === 'profitAndLoss' ? getPeriodClose : getYearClose;
+    return readReport({
+      reader,
+      i18n: company.account.runtime.i18n,
+      details,
+      basis,
+      period,
+      close: getClose(period, details),
+      hasMovement,
+      includesEmptyRows,
+      searchText: searchText.trim(),
+    });
+  });
+}

@@ -1,0 +1,65 @@
+import type { i18n as I18n } from 'i18next';
+import { negateAmount } from '../../accounting/money';
+import type { ReportTable } from '../../documents/reportTable';
+import type { LedgerStatement, StatementRequest } from './ledgerStatement';
+import {
+  createAmountCell,
+  createBalanceCell,
+  createColumns,
+  createLabelCells,
+  createSubtitles,
+  createVoucherCells,
+  getVoucherHeadings,
+} from './tableParts';
+
+export function buildStatementTable(
+  i18n: I18n,
+  request: StatementRequest,
+  { balance, rows }: LedgerStatement,
+): ReportTable {
+  const openingRow = {
+    cells: [
+      ...createLabelCells(i18n.t('columns.openingBalance')),
+      null,
+      null,
+      createBalanceCell(balance.openingBalance),
+    ],
+    isEmphasized: true,
+  };
+  const voucherRows = rows.map(row => ({
+    cells: [
+      ...createVoucherCells(i18n, row),
+      createAmountCell(Math.max(row.amount, 0)),
+      createAmountCell(Math.max(negateAmount(row.amount), 0)),
+      createBalanceCell(row.runningBalance),
+    ],
+  }));
+  return {
+    title: i18n.t('financial:statement.title'),
+    subtitles: createSubtitles(i18n, request, balance.name),
+    columns: createColumns(getVoucherHeadings(i18n), [
+      i18n.t('columns.debit'),
+      i18n.t('columns.credit'),
+      i18n.t('columns.balance'),
+    ]),
+    rows: [openingRow, ...voucherRows],
+    totalRows: [
+      {
+        cells: [
+          ...createLabelCells(i18n.t('financial:statement.periodTotal')),
+          createAmountCell(balance.debitTotal),
+          createAmountCell(balance.creditTotal),
+          null,
+        ],
+      },
+      {
+        cells: [
+          ...createLabelCells(i18n.t('columns.closingBalance')),
+          null,
+          null,
+          createBalanceCell(balance.closingBalance),
+        ],
+      },
+    ],
+  };
+}

@@ -1,0 +1,117 @@
+import type { Paise } from '@lekhapal/workbook';
+import { negateAmount } from '../../accounting/money';
+import { getFinancialYear, type Period } from '../../accounting/periods';
+import {
+  type BalanceAmounts,
+  selectLedgerGroups,
+} from '../../database/books/balanceQueries';
+import { type BalanceNode, createAmounts, type RowTarget } from './balanceRows';
+import {
+  flattenGroups,
+  type GroupBranch,
+  STOCK_IN_HAND,
+} from './groupHierarchy';
+import { type LedgerScope, readGroupNodes } from './groupNodes';
+import type { ReportContext } from './reportContext';
+import { readStockValue } from './stockValue';
+
+/** Returns the report whose closing value on `period.to` is the stock value. */
+async function readStockTarget(
+  { reader, details }: ReportContext,
+  period: Period,
+): Promise<RowTarget> {
+  const groups = details.inventoryIntegrated
+    ? []
+    : await selectLedgerGroups(reader);
+  const groupId = groups.find(
+    group => group.reservedName === STOCK_IN_HAND,
+  )?.groupId;
+  return groupId === undefined
+    ? { kind: 'stockSummary', period }
+    : {
+        kind: 'group',
+        groupId,
+        period,
+        basis: 'balanceSheet',
+        hasMovement: false,
+      };
+}
+
+/** Shows the change in value as a debit or a credit. */
+function createStockAmounts(
+  openingValue: Paise,
+  closingValue: Paise,
+): BalanceAmounts {
+  const change = closingValue - openingValue;
+  return createAmounts(closingValue, {
+    openingBalance: openingValue,
+    debitTotal: Math.max(change, 0),
+    creditTotal: Math.max(negateAmount(change), 0),
+  });
+}
+
+/** Values the stock on the day before the report's income and expenses start. */
+export async function readOpeningStockNode(
+  context: ReportContext,
+): Promise<BalanceNode> {
+  const { reader, i18n, details, close, hasMovement } = context;
+  const date = close.startDate - 1;
+  const value = await readStockValue(reader, details, date);
+  const { from } = getFinancialYear(date, details.fyStart);
+  return {
+    name: i18n.t('financial:openingStock'),
+    amounts: hasMovement
+      ? createStockAmounts(value, value)
+      : createAmounts(value),
+    target: await readStockTarget(context, { from, to: date }),
+    children: [],
+  };
+}
+
+export async function readClosingStockNode(
+  context: ReportContext,
+): Promise<BalanceNode> {
+  const { reader, i18n, details, period, hasMovement } = context;
+  const value = await readStockValue(reader, details, period.to);
+  return {
+    name: i18n.t('financial:closingStock'),
+    amounts: hasMovement
+      ? createStockAmounts(
+          await readStockValue(reader, details, period.from - 1),
+          value,
+        )
+      : createAmounts(value),
+    target: await readStockTarget(context, period),
+    children: [],
+  };
+}
+
+/** Returns the stock that counts as an asset in the report. */
+export function readStockAssetNode(
+  context: ReportContext,
+): Promise<BalanceNode> {
+  return context.basis === 'trialBalance'
+    ? readOpeningStockNode(context)
+    : readClosingStockNode(context);
+}
+
+export function findCurrentAssets(
+  branches: GroupBranch[],
+): GroupBranch | undefined {
+  return flattenGroups(branches).find(
+    group => group.reservedName === 'Current Assets',
+  );
+}
+
+/** Puts the stock under Current Assets, or after `branches` if that group is not among them. */
+export async function readGroupNodesWithStock(
+  context: ReportContext,
+  branches: GroupBranch[],
+  scope: LedgerScope,
+): Promise<BalanceNode[]> {
+  const node = await readStockAssetNode(context);
+  const group = findCurrentAssets(branches);
+  return group
+    ? readGroupNodes(context, branches, scope, { group, node })
+    : [...(await readGroupNodes(context, branches, scope)), node];
+}

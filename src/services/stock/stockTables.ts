@@ -1,0 +1,141 @@
+import type { Paise, Quantity } from '@lekhapal/workbook';
+import type { i18n as I18n } from 'i18next';
+import type { StockFlow } from '../../database/books/stockQueries';
+import type {
+  ReportCell,
+  ReportTable,
+  ReportTableRow,
+} from '../../documents/reportTable';
+import {
+  createAmountCell,
+  createColumns,
+  createLabelCells,
+  createSubtitles,
+  createVoucherCells,
+  getVoucherHeadings,
+} from '../financial/tableParts';
+import type { ItemMovement, ItemMovementRequest } from './itemMovement';
+import type { StockSummary } from './stockSummary';
+
+function createQuantityCell(value: Quantity, unit: string | null): ReportCell {
+  return { kind: 'quantity', value, unit };
+}
+
+export function buildStockSummaryTable(
+  i18n: I18n,
+  { request, groups, items, closingValue }: StockSummary,
+): ReportTable {
+  return {
+    title: i18n.t('stock:summary.title'),
+    subtitles: createSubtitles(i18n, request, request.groupName),
+    columns: createColumns(
+      [i18n.t('columns.particulars')],
+      [i18n.t('stock:quantity'), i18n.t('stock:closingValue')],
+    ),
+    rows: [
+      ...groups.map(group => ({
+        cells: [group.name, null, createAmountCell(group.closingValue)],
+        isEmphasized: true,
+      })),
+      ...items.map(item => ({
+        cells: [
+          item.name,
+          createQuantityCell(item.closingQuantity, item.unit),
+          createAmountCell(item.closingValue),
+        ],
+      })),
+    ],
+    totalRows: [
+      {
+        cells: [
+          i18n.t('financial:grandTotal'),
+          null,
+          { kind: 'amount', value: closingValue },
+        ],
+      },
+    ],
+  };
+}
+
+function createFlowCells(flow: StockFlow, unit: string | null): ReportCell[] {
+  return [
+    flow.inwardQuantity === 0
+      ? null
+      : createQuantityCell(flow.inwardQuantity, unit),
+    createAmountCell(flow.inwardValue),
+    flow.outwardQuantity === 0
+      ? null
+      : createQuantityCell(flow.outwardQuantity, unit),
+    createAmountCell(flow.outwardValue),
+  ];
+}
+
+function createStockRow(
+  label: string,
+  quantityCell: ReportCell,
+  value: Paise,
+): ReportTableRow {
+  return {
+    cells: [
+      ...createLabelCells(label),
+      null,
+      null,
+      null,
+      null,
+      quantityCell,
+      { kind: 'amount', value },
+    ],
+    isEmphasized: true,
+  };
+}
+
+export function buildItemMovementTable(
+  i18n: I18n,
+  request: ItemMovementRequest,
+  { balance, rows }: ItemMovement,
+): ReportTable {
+  const { unit } = balance;
+  const voucherRows = rows.map(row => ({
+    cells: [
+      ...createVoucherCells(i18n, row),
+      ...createFlowCells(row, unit),
+      createQuantityCell(row.runningBalance, unit),
+      null,
+    ],
+  }));
+  return {
+    title: i18n.t('stock:movement.title'),
+    subtitles: createSubtitles(i18n, request, balance.name),
+    columns: createColumns(getVoucherHeadings(i18n), [
+      i18n.t('stock:inward'),
+      i18n.t('stock:inwardValue'),
+      i18n.t('stock:outward'),
+      i18n.t('stock:outwardValue'),
+      i18n.t('columns.balance'),
+      i18n.t('stock:value'),
+    ]),
+    rows: [
+      createStockRow(
+        i18n.t('financial:openingStock'),
+        createQuantityCell(balance.openingQuantity, unit),
+        balance.openingValue,
+      ),
+      ...voucherRows,
+    ],
+    totalRows: [
+      {
+        cells: [
+          ...createLabelCells(i18n.t('financial:statement.periodTotal')),
+          ...createFlowCells(balance, unit),
+          null,
+          null,
+        ],
+      },
+      createStockRow(
+        i18n.t('financial:closingStock'),
+        createQuantityCell(balance.closingQuantity, unit),
+        balance.closingValue,
+      ),
+    ],
+  };
+}
