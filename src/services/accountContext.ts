@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { ACCOUNT_MIGRATIONS } from '../database/account/migrations';
 import { selectDatabaseFileName } from '../database/account/workbookQueries';
 import { BOOKS_MIGRATIONS } from '../database/books/migrations';
@@ -16,6 +17,12 @@ export interface AccountContext {
   settings: AccountSettings;
   /** Returns the same object for the same `workbookId`. */
   getBooksDatabase(workbookId: string): Database;
+  /** Returns the lock that is held while a workbook is synced or its files are deleted. */
+  getSyncMutex(workbookId: string): Mutex;
+}
+
+export function getAccountFileName(accountId: string): string {
+  return `account-${encodeURIComponent(accountId)}.db`;
 }
 
 export function createAccountContext(
@@ -24,10 +31,11 @@ export function createAccountContext(
 ): AccountContext {
   const { sqlite, keyValueStorage } = runtime.dependencies;
   const booksDatabases = new Map<string, Database>();
+  const syncMutexes = new Map<string, Mutex>();
   const database = createDatabase({
     sqlite,
     migrations: ACCOUNT_MIGRATIONS,
-    getFileName: async () => `account-${encodeURIComponent(accountId)}.db`,
+    getFileName: async () => getAccountFileName(accountId),
     onCommit: runtime.notifyChange,
   });
 
@@ -63,6 +71,11 @@ export function createAccountContext(
         booksDatabases.get(workbookId) ?? createBooksDatabase(workbookId);
       booksDatabases.set(workbookId, books);
       return books;
+    },
+    getSyncMutex(workbookId) {
+      const mutex = syncMutexes.get(workbookId) ?? new Mutex();
+      syncMutexes.set(workbookId, mutex);
+      return mutex;
     },
   };
 }
