@@ -4,7 +4,7 @@ export {
   parseDateText,
 } from './cells/dateCodecs';
 export { PAISE_PER_RUPEE } from './cells/numberCodecs';
-export { createVoucherHasher, hashText, type VoucherHasher } from './digests';
+export { hashText } from './hashText';
 export * from './driveFile';
 export {
   MAX_ERROR_COUNT,

@@ -1,4 +1,4 @@
-import { hashSheet } from '../digests';
+import { hashText } from '../hashText';
 import {
   LEDGER_BALANCES_SHEET,
   STOCK_BALANCES_SHEET,
@@ -84,7 +84,7 @@ export function createManifestRows(sheets: WorkbookSheets): ManifestRow[] {
     .map(([sheet, rows]) => ({
       sheet,
       rowCount: rows.length - 1,
-      digest: hashSheet(rows),
+      digest: hashText(JSON.stringify(rows)),
     }));
 }
 
