@@ -55,6 +55,10 @@ module.exports = [
   { ignores: ['**/dist/', '**/build/', 'coverage/'] },
   ...reactNativeConfig,
   {
+    files: ['test/**/*.js'],
+    languageOptions: { globals: { jest: 'readonly' } },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, 'test/**'],
     rules: {

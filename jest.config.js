@@ -18,7 +18,13 @@ const nodeProject = {
     ],
   },
   transformIgnorePatterns: [
-    getIgnorePattern(['jose', 'env-paths', 'is-safe-filename']),
+    getIgnorePattern([
+      '@exodus',
+      'encoding-sniffer',
+      'jose',
+      'env-paths',
+      'is-safe-filename',
+    ]),
   ],
 };
 
