@@ -1,3 +1,5 @@
+import { AccountScreen } from '../../screens/auth/AccountScreen';
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import type { ScreenMap } from '../routes';
 
 export type SettingsRoutes = {
@@ -5,4 +7,7 @@ export type SettingsRoutes = {
   Account: undefined;
 };
 
-export const settingsScreens: ScreenMap = {};
+export const settingsScreens: ScreenMap = {
+  Settings: SettingsScreen,
+  Account: AccountScreen,
+};

@@ -2,12 +2,14 @@ import { MILLISECONDS_PER_DAY } from '../../accounting/dates';
 import type { Licence } from '../../platform/authApi';
 
 export const TRIAL_DAY_COUNT = 30;
+const WARNING_DAY_COUNT = 7;
 
-export type LicenceState = 'trial' | 'trialEnded' | 'paid' | 'paidEnded';
+type LicenceState = 'trial' | 'trialEnded' | 'paid' | 'paidEnded';
 
 export interface LicenceStatus {
   state: LicenceState;
   isActive: boolean;
+  isEndingSoon: boolean;
   /** The later of the end of the trial and the end of the paid period. */
   endTimestamp: number;
   /** A partial day counts as one. Zero after `endTimestamp`. */
@@ -26,11 +28,13 @@ export function computeLicenceStatus(
   const endTimestamp = Math.max(trialEnd, paidEnd);
   const period = paidEnd > trialEnd ? 'paid' : 'trial';
   const remainingMs = Math.max(0, endTimestamp - timestamp);
-  const isActive = remainingMs > 0;
+  const remainingDayCount = Math.ceil(remainingMs / MILLISECONDS_PER_DAY);
+  const isActive = remainingDayCount > 0;
   return {
     state: isActive ? period : `${period}Ended`,
     isActive,
+    isEndingSoon: isActive && remainingDayCount <= WARNING_DAY_COUNT,
     endTimestamp,
-    remainingDayCount: Math.ceil(remainingMs / MILLISECONDS_PER_DAY),
+    remainingDayCount,
   };
 }

@@ -40,12 +40,17 @@ export function getSessionAccountId(session: Session): string | null {
   }
 }
 
+export async function getSignedInUser(
+  runtime: AppRuntime,
+): Promise<GoogleUser | null> {
+  const session = await getSession(runtime);
+  return session.status === 'signedIn' ? session.user : null;
+}
+
 /** Returns the account that headless tasks serve, which is never the demo. */
 export async function getSignedInAccount(
   runtime: AppRuntime,
 ): Promise<AccountContext | null> {
-  const session = await getSession(runtime);
-  return session.status === 'signedIn'
-    ? runtime.getAccount(session.user.id)
-    : null;
+  const user = await getSignedInUser(runtime);
+  return user && runtime.getAccount(user.id);
 }
