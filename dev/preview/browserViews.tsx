@@ -10,8 +10,8 @@ import type {
   NativeViews,
 } from '../../src/platform/views';
 
-/** The width of an A4 page in CSS pixels. */
-const PAGE_WIDTH = 794;
+/** The viewport width that the documents declare, in CSS pixels. */
+const PAGE_WIDTH = 820;
 
 /** Scales the page to the available width, as a WebView does. */
 function HtmlView({ html, accessibilityLabel }: HtmlViewProps): ReactElement {

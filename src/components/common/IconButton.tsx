@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { showInfoToast } from '../../hooks/toasts';
 import {
   type ColorName,
   iconSizes,
@@ -16,6 +17,8 @@ interface IconButtonProps {
   onPress(): void;
   color?: ColorName;
   isLoading?: boolean;
+  /** Disables the action. A press shows this text as a toast. */
+  disabledReason?: string;
 }
 
 export function IconButton({
@@ -24,14 +27,19 @@ export function IconButton({
   onPress,
   color = 'primary',
   isLoading = false,
+  disabledReason,
 }: IconButtonProps): ReactElement {
   const colors = useColors();
+  const isUnavailable = disabledReason !== undefined;
   return (
     <Touchable
       aria-label={label}
-      disabled={isLoading}
-      onPress={onPress}
-      style={styles.button}
+      aria-disabled={isUnavailable}
+      accessibilityHint={disabledReason}
+      // An explicit `false` would override `aria-disabled`.
+      disabled={isLoading || undefined}
+      onPress={isUnavailable ? () => showInfoToast(disabledReason) : onPress}
+      style={[styles.button, isUnavailable && styles.unavailable]}
     >
       {isLoading ? (
         <ActivityIndicator color={colors[color]} />
@@ -49,4 +57,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  unavailable: { opacity: 0.45 },
 });
