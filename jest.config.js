@@ -20,6 +20,7 @@ const nodeProject = {
   transformIgnorePatterns: [
     getIgnorePattern([
       '@exodus',
+      'cookie',
       'encoding-sniffer',
       'jose',
       'env-paths',

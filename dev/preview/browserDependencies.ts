@@ -1,5 +1,6 @@
 import type { WorkbookSheets } from '@lekhapal/workbook';
 import axios from 'axios';
+import { createDemoWorkbook } from '../../src/demo/createDemoWorkbook';
 import type { AppDependencies } from '../../src/platform/dependencies';
 import type { Messaging } from '../../src/platform/messaging';
 import type { Notifications } from '../../src/platform/notifications';
@@ -64,9 +65,9 @@ export function createBrowserDependencies(): AppDependencies {
       supportChat: 'https://support.example/chat',
     },
     views: browserViews,
-    async loadDemoWorkbook() {
+    async loadDemoWorkbook(today) {
       const response = await axios.get<WorkbookSheets | null>(WORKBOOK_PATH);
-      return response.data ?? {};
+      return response.data ?? createDemoWorkbook(today);
     },
   };
 }

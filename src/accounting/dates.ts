@@ -1,7 +1,7 @@
-import type { EpochDay } from '@lekhapal/workbook';
+import { type EpochDay, MILLISECONDS_PER_DAY } from '@lekhapal/workbook';
 import moment from 'moment';
 
-export const MILLISECONDS_PER_DAY = 86_400_000;
+export { formatIsoDate, MILLISECONDS_PER_DAY } from '@lekhapal/workbook';
 
 const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 
@@ -22,9 +22,6 @@ function createDateFormatter(format: string): (date: EpochDay) => string {
     return text;
   };
 }
-
-/** `2026-04-05` */
-export const formatIsoDate = createDateFormatter(ISO_DATE_FORMAT);
 
 /** `5-Apr-26`, as Tally shows it. */
 export const formatDate = createDateFormatter('D-MMM-YY');

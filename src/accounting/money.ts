@@ -1,6 +1,6 @@
-import type { Paise } from '@lekhapal/workbook';
+import { type Paise, PAISE_PER_RUPEE } from '@lekhapal/workbook';
 
-export const PAISE_PER_RUPEE = 100;
+export { PAISE_PER_RUPEE };
 
 const PAISE_PER_LAKH = 100_000 * PAISE_PER_RUPEE;
 const LAKHS_PER_CRORE = 100;

@@ -10,18 +10,22 @@ import type { Page } from '../services/page';
 import { useCompany } from './useCompany';
 import type { QueryState } from './useQueries';
 
-export interface PagedQueryState<Row> extends QueryState<Row[]> {
+export interface PagedQueryState<Row, Summary = unknown> extends QueryState<
+  Row[]
+> {
+  /** Carries what a page holds besides its rows, such as the report's totals. */
+  firstPage: Summary | undefined;
   loadNextPage(): void;
 }
 
 /** `useCompanyQuery` for a long list. `data` holds the rows of all loaded pages. The first cursor is null. */
-export function usePagedQuery<Row, Cursor>(
+export function usePagedQuery<Row, Cursor, Summary = unknown>(
   queryKey: QueryKey,
   loadPage: (
     company: CompanyContext,
     cursor: Cursor | null,
-  ) => Promise<Page<Row, Cursor>>,
-): PagedQueryState<Row> {
+  ) => Promise<Page<Row, Cursor> & Summary>,
+): PagedQueryState<Row, Summary> {
   const company = useCompany();
   const { data, isError, refetch, hasNextPage, fetchNextPage } =
     useInfiniteQuery({
@@ -40,5 +44,11 @@ export function usePagedQuery<Row, Cursor>(
     }
   }
 
-  return { data: rows, isError, refetch, loadNextPage };
+  return {
+    data: rows,
+    firstPage: data?.pages[0],
+    isError,
+    refetch,
+    loadNextPage,
+  };
 }
