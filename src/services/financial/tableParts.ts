@@ -58,7 +58,7 @@ export function getVoucherHeadings(i18n: I18n): string[] {
 export function createVoucherCells(i18n: I18n, row: VoucherRow): ReportCell[] {
   return [
     { kind: 'date', value: row.date },
-    row.particulars,
+    row.particulars ?? formatVoucherType(i18n, row),
     formatVoucherType(i18n, row),
     row.voucherNumber,
   ];
