@@ -19,7 +19,9 @@ export interface BarGroup {
 
 export interface BarChartProps {
   groups: BarGroup[];
+  /** Includes the value labels. */
   width: number;
+  /** Excludes the group labels below the bars. */
   height: number;
   labelColor: string;
   gridColor: string;
