@@ -1,0 +1,70 @@
+import type { Books } from '@lekhapal/workbook';
+import { formatTimestamp, getLocalDate } from '../../../src/accounting/dates';
+import {
+  buildWorkbook,
+  type ExportedWorkbook,
+} from '../conversion/buildWorkbook';
+import { convertBooks } from '../conversion/convertBooks';
+import type { ExporterDependencies } from '../dependencies';
+import { writeWorkbookFile } from '../files/writeWorkbookFile';
+import { connectToGoogle } from '../google/connection';
+import { writeDriveWorkbook } from '../google/writeDriveWorkbook';
+import type { CompanyRecords } from '../records/types';
+import type { ExportOptions } from './options';
+
+/** Writes a workbook and returns a sentence about the result. */
+export type Destination = (workbook: ExportedWorkbook) => Promise<string>;
+
+export function reportWarning(
+  { logger }: ExporterDependencies,
+  message: string,
+): void {
+  logger.error(`Warning: ${message}`);
+}
+
+/** Signs in to Google if needed, so call it before a long read. */
+export async function openDestination(
+  { output, xml, replace }: ExportOptions,
+  dependencies: ExporterDependencies,
+): Promise<Destination> {
+  if (output) {
+    return async ({ sheets }) => {
+      await writeWorkbookFile(output, sheets);
+      return `Written to ${output}.`;
+    };
+  }
+  const google = await connectToGoogle(dependencies);
+  return workbook =>
+    writeDriveWorkbook(google, workbook, {
+      canReplace: !xml || Boolean(replace),
+      reportProgress: message =>
+        dependencies.logger.info(`${workbook.company.name}: ${message}`),
+    });
+}
+
+function convertRecords(
+  records: CompanyRecords,
+  dependencies: ExporterDependencies,
+): Books {
+  const { books, warnings } = convertBooks(
+    records,
+    getLocalDate(dependencies.getTimestamp()),
+  );
+  warnings.forEach(warning => reportWarning(dependencies, warning));
+  return books;
+}
+
+/** Chains the stages, so that each one's input can be freed while the next runs. */
+export async function exportCompany(
+  readRecords: () => Promise<CompanyRecords>,
+  writeWorkbook: Destination,
+  dependencies: ExporterDependencies,
+): Promise<void> {
+  const workbook = await readRecords()
+    .then(records => convertRecords(records, dependencies))
+    .then(books => buildWorkbook(books, dependencies.getTimestamp()));
+  const result = await writeWorkbook(workbook);
+  dependencies.logger.info(
+    `${workbook.company.name}: ${result} Vouchers: ${workbook.voucherCount}. (${formatTimestamp(dependencies.getTimestamp())})`,
+  );
+}

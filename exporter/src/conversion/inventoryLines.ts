@@ -1,0 +1,87 @@
+import type { InventoryLine } from '@lekhapal/workbook';
+import { negateAmount } from '../../../src/accounting/money';
+import type { ItemLineRecord, VoucherRecord } from '../records/types';
+import { describeVoucher } from '../records/voucher';
+import { parseRate, parseUnit } from '../xml/quantities';
+import type { ConversionContext } from './context';
+import { getMasterId } from './masterIndex';
+import {
+  convertQuantity,
+  getItemPath,
+  getOrCreateItem,
+  inheritTaxDetails,
+} from './stockMasters';
+import type { TrackedMovement } from './tracking';
+import { PURCHASE_FLOW, SALES_FLOW, type VoucherClass } from './voucherClasses';
+
+export interface ConvertedLine {
+  line: InventoryLine;
+  trackedMovements: TrackedMovement[];
+}
+
+function negateUnless(keepsSign: boolean, value: number): number {
+  return keepsSign ? value : negateAmount(value);
+}
+
+/**
+ * In `record`, a quantity is positive on the line's own side and an amount is positive inward. The printed
+ * figures are positive for the voucher type's normal flow, and the stock effect is positive in its direction.
+ */
+export function convertItemLine(
+  record: ItemLineRecord,
+  voucher: VoucherRecord,
+  voucherClass: VoucherClass,
+  context: ConversionContext,
+): ConvertedLine {
+  const item = getOrCreateItem(record, context);
+  const { direction, isInward } =
+    voucherClass.flow ?? (record.isInward ? PURCHASE_FLOW : SALES_FLOW);
+  const isDirectionIn = direction === 'in';
+  const getQuantity = (
+    text: string | undefined,
+    isPositiveInward: boolean,
+  ): number =>
+    negateUnless(
+      record.isInward === isPositiveInward,
+      convertQuantity(text, item, () => describeVoucher(voucher), context),
+    );
+  const billedQuantityText =
+    record.billedQuantityText ?? record.actualQuantityText;
+  const inherited = inheritTaxDetails(
+    [
+      ...getItemPath(item, context),
+      context.ledgers.findMaster(record.ledgerName),
+    ],
+    voucher.date,
+  );
+  const line: InventoryLine = {
+    itemId: getMasterId(item),
+    quantity: getQuantity(billedQuantityText, isInward),
+    rate: parseRate(
+      record.rateText,
+      billedQuantityText,
+      parseUnit(item.unitText),
+    ),
+    discountPercent: record.discountPercent,
+    gstRate: record.gstRate ?? inherited.gstRate,
+    amount: negateUnless(isInward, record.amount),
+    hsn: record.hsn ?? inherited.hsn,
+    description: record.description,
+    direction,
+    stockQuantity: getQuantity(record.actualQuantityText, isDirectionIn),
+    stockValue: negateUnless(isDirectionIn, record.amount),
+  };
+  const trackedMovements = (record.trackedBatches ?? []).map(batch => ({
+    key: JSON.stringify([
+      line.itemId,
+      direction,
+      record.isInward,
+      batch.trackingNumber,
+    ]),
+    isNote: voucherClass.stockRole === 'note',
+    line,
+    quantity: getQuantity(batch.quantityText, isDirectionIn),
+    value: negateUnless(isDirectionIn, batch.amount),
+  }));
+  return { line, trackedMovements };
+}

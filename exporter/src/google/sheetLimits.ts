@@ -1,0 +1,45 @@
+import type { WorkbookSheets } from '@lekhapal/workbook';
+import { groupDigits, sumBy } from '../../../src/accounting/money';
+import { LATER_START_ADVICE } from '../conversion/limits';
+import { ExportError } from '../exportError';
+import { findOwnerGrids } from './sheetRequests';
+import type { SheetGrid } from './storedWorkbook';
+
+const MAX_CELL_COUNT = 10_000_000;
+const MAX_CELL_LENGTH = 50_000;
+
+function checkCellLengths(sheets: WorkbookSheets): void {
+  for (const [title, rows] of Object.entries(sheets)) {
+    for (const row of rows) {
+      const columnIndex = row.findIndex(
+        cell => typeof cell === 'string' && cell.length > MAX_CELL_LENGTH,
+      );
+      if (columnIndex >= 0) {
+        throw new ExportError(
+          'invalidData',
+          `${title}: the ${rows[0][columnIndex]} of "${row[1]}" is longer than the ${groupDigits(String(MAX_CELL_LENGTH))} characters that Google Sheets allows. Shorten it in Tally.`,
+        );
+      }
+    }
+  }
+}
+
+/** Refuses, before anything is written, a workbook that Google would refuse midway. */
+export function checkSheetLimits(
+  sheets: WorkbookSheets,
+  storedGrids: SheetGrid[],
+): void {
+  const cellCount =
+    sumBy(Object.values(sheets), rows => rows.length * rows[0].length) +
+    sumBy(
+      findOwnerGrids(storedGrids),
+      grid => grid.rowCount * grid.columnCount,
+    );
+  if (cellCount > MAX_CELL_COUNT) {
+    throw new ExportError(
+      'invalidData',
+      `The workbook needs ${groupDigits(String(cellCount))} cells and Google Sheets allows ${groupDigits(String(MAX_CELL_COUNT))}. ${LATER_START_ADVICE}`,
+    );
+  }
+  checkCellLengths(sheets);
+}

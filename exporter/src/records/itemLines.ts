@@ -1,0 +1,104 @@
+import {
+  findAll,
+  findChild,
+  getFlag,
+  getLines,
+  getSelection,
+  getText,
+  type XmlElement,
+} from '../xml/element';
+import { getAmount, getNumber } from '../xml/numbers';
+import { omitEmptyList } from './emptyValues';
+import { parseTaxDetails } from './tax';
+import type { ItemLineRecord, TrackedBatchRecord } from './types';
+
+/** Each set of lists repeats the one before it. Releases before TallyPrime use the second for invoices. */
+const ITEM_LIST_TAGS = [
+  ['ALLINVENTORYENTRIES.LIST'],
+  ['INVENTORYENTRIES.LIST'],
+  ['INVENTORYENTRIESIN.LIST', 'INVENTORYENTRIESOUT.LIST'],
+];
+
+export function findItemElements(voucher: XmlElement): XmlElement[] {
+  const candidates = ITEM_LIST_TAGS.map(tags =>
+    tags.flatMap(tag => findAll(voucher, tag)),
+  );
+  return (
+    candidates.find(elements =>
+      elements.some(element => findChild(element, 'STOCKITEMNAME')),
+    ) ?? []
+  );
+}
+
+function parseTrackedBatches(line: XmlElement): TrackedBatchRecord[] {
+  const batches = findAll(line, 'BATCHALLOCATIONS.LIST');
+  return batches.flatMap(batch => {
+    const trackingNumber = getSelection(batch, 'TRACKINGNUMBER');
+    const figures = batches.length === 1 ? line : batch;
+    if (!trackingNumber) {
+      return [];
+    }
+    return [
+      {
+        trackingNumber,
+        quantityText: getText(figures, 'ACTUALQTY'),
+        amount: getAmount(figures, 'AMOUNT') ?? 0,
+      },
+    ];
+  });
+}
+
+function parseItemLine(
+  line: XmlElement,
+  ledgerEntry: XmlElement | undefined,
+): ItemLineRecord[] {
+  const itemName = getText(line, 'STOCKITEMNAME');
+  if (!itemName) {
+    return [];
+  }
+  const amount = getAmount(line, 'AMOUNT') ?? 0;
+  const record: ItemLineRecord = {
+    itemName,
+    isInward:
+      getFlag(line, 'ISDEEMEDPOSITIVE') ??
+      (line.tag === 'INVENTORYENTRIESIN.LIST' || amount > 0),
+    amount,
+    actualQuantityText: getText(line, 'ACTUALQTY'),
+    billedQuantityText: getText(line, 'BILLEDQTY'),
+    rateText: getText(line, 'RATE'),
+    discountPercent: getNumber(line, 'DISCOUNT') || undefined,
+    description: getLines(line, 'BASICUSERDESCRIPTION'),
+    ...parseTaxDetails(line),
+    ledgerName: getText(ledgerEntry, 'LEDGERNAME'),
+    trackedBatches: omitEmptyList(parseTrackedBatches(line)),
+  };
+  return [record];
+}
+
+function parseInventoryAllocations(
+  voucher: XmlElement,
+  entryListTag: string,
+): ItemLineRecord[] {
+  return findAll(voucher, entryListTag).flatMap(entry =>
+    findAll(entry, 'INVENTORYALLOCATIONS.LIST').flatMap(line =>
+      parseItemLine(line, entry),
+    ),
+  );
+}
+
+/** Parses `itemElements` or, only if there are none, the items allocated under the ledger entries. */
+export function parseItemLines(
+  voucher: XmlElement,
+  itemElements: XmlElement[],
+): ItemLineRecord[] {
+  if (itemElements.length > 0) {
+    return itemElements.flatMap(line =>
+      parseItemLine(line, findChild(line, 'ACCOUNTINGALLOCATIONS.LIST')),
+    );
+  }
+  return (
+    omitEmptyList(
+      parseInventoryAllocations(voucher, 'ALLLEDGERENTRIES.LIST'),
+    ) ?? parseInventoryAllocations(voucher, 'LEDGERENTRIES.LIST')
+  );
+}

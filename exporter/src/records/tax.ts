@@ -1,0 +1,87 @@
+import type { EpochDay, TaxType } from '@lekhapal/workbook';
+import { findDate } from '../xml/dates';
+import { findAll, getText, type XmlElement } from '../xml/element';
+import { getNumber } from '../xml/numbers';
+import { omitEmptyList } from './emptyValues';
+import type { DatedValue, TaxDetails, TaxHistory } from './types';
+
+/** Cess comes first, because `State Cess` and `Cess on IGST` also match a later pattern. */
+const TAX_TYPE_PATTERNS: [TaxType, RegExp][] = [
+  ['cess', /(?<![a-z])cess(?![a-z])/i],
+  ['cgst', /(?<![a-z])c[ -]?gst|central (tax|gst)/i],
+  ['sgst', /(?<![a-z])(s|ut)[ -]?gst|(?<![a-z-])(state|ut) (tax|gst)/i],
+  ['igst', /(?<![a-z])i[ -]?gst|integrated (tax|gst)/i],
+];
+
+/** Recognizes a duty head, such as `State Tax`, or a ledger name, such as `Output C.G.S.T. 9%`. */
+export function findTaxType(text: string | undefined): TaxType | undefined {
+  const undottedText = text?.replaceAll('.', '') ?? '';
+  return TAX_TYPE_PATTERNS.find(([, pattern]) =>
+    pattern.test(undottedText),
+  )?.[0];
+}
+
+/** The list has the IGST rate and, again, its CGST and SGST halves. Tally writes zeros where it stored no rate. */
+function getTotalRate(rateDetails: XmlElement[]): number | undefined {
+  const rates = new Map(
+    rateDetails.map(detail => [
+      findTaxType(getText(detail, 'GSTRATEDUTYHEAD')),
+      getNumber(detail, 'GSTRATE'),
+    ]),
+  );
+  return (
+    rates.get('igst') ||
+    (rates.get('cgst') ?? 0) + (rates.get('sgst') ?? 0) ||
+    undefined
+  );
+}
+
+/** Parses the HSN and GST rate stored on a voucher line. */
+export function parseTaxDetails(line: XmlElement): TaxDetails {
+  return {
+    hsn: getText(line, 'GSTHSNNAME'),
+    gstRate: getTotalRate(findAll(line, 'RATEDETAILS.LIST')),
+  };
+}
+
+/** Parses a master's list whose rows have `APPLICABLEFROM`, oldest first. */
+export function parseHistory<Value>(
+  master: XmlElement,
+  listTag: string,
+  getValue: (row: XmlElement) => Value | undefined,
+): DatedValue<Value>[] | undefined {
+  const history = findAll(master, listTag).map(row => ({
+    from: findDate(row, 'APPLICABLEFROM') ?? 0,
+    value: getValue(row),
+  }));
+  return omitEmptyList(history.sort((left, right) => left.from - right.from));
+}
+
+export function getValueOn<Value>(
+  history: DatedValue<Value>[] | undefined,
+  date: EpochDay,
+): Value | undefined {
+  return history?.findLast(row => row.from <= date)?.value;
+}
+
+function getMasterRate(gstDetails: XmlElement): number | undefined {
+  const isUntaxed = /^(Exempt|Nil Rated|Non-GST)$/i.test(
+    getText(gstDetails, 'TAXABILITY') ?? '',
+  );
+  return isUntaxed
+    ? 0
+    : getTotalRate(
+        findAll(gstDetails, 'STATEWISEDETAILS.LIST', 'RATEDETAILS.LIST'),
+      );
+}
+
+/** Releases before TallyPrime 3 keep the HSN in `GSTDETAILS.LIST`. */
+export function parseTaxHistory(master: XmlElement): TaxHistory {
+  const hsnHistories = ['HSNDETAILS.LIST', 'GSTDETAILS.LIST'].map(listTag =>
+    parseHistory(master, listTag, row => getText(row, 'HSNCODE')),
+  );
+  return {
+    hsnHistory: hsnHistories.find(history => history?.some(row => row.value)),
+    gstRateHistory: parseHistory(master, 'GSTDETAILS.LIST', getMasterRate),
+  };
+}
