@@ -5,6 +5,7 @@ import { BOOKS_MIGRATIONS } from '../database/books/migrations';
 import { createDatabase, type Database } from '../database/database';
 import { type AccountSettings, createAccountSettings } from './accountSettings';
 import type { AppRuntime } from './runtime';
+import type { SyncFailure } from './sync/syncFailure';
 
 export const DEMO_ACCOUNT_ID = 'demo';
 
@@ -19,6 +20,8 @@ export interface AccountContext {
   getBooksDatabase(workbookId: string): Database;
   /** Returns the lock that is held while a workbook is synced or its files are deleted. */
   getSyncMutex(workbookId: string): Mutex;
+  /** By workbook id, the latest sync's failure if a full disk kept it out of the sync log. */
+  unloggedSyncFailures: Map<string, SyncFailure>;
 }
 
 export function getAccountFileName(accountId: string): string {
@@ -77,5 +80,6 @@ export function createAccountContext(
       syncMutexes.set(workbookId, mutex);
       return mutex;
     },
+    unloggedSyncFailures: new Map(),
   };
 }

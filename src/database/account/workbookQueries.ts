@@ -22,6 +22,17 @@ export async function selectDatabaseFileName(
   return row?.fileName ?? null;
 }
 
+export async function selectLastSyncedAt(
+  reader: SqlReader,
+  workbookId: string,
+): Promise<number> {
+  const [row] = await reader.query<{ lastSyncedAt: number }>(
+    'SELECT last_synced_at AS lastSyncedAt FROM workbooks WHERE workbook_id = ?',
+    [workbookId],
+  );
+  return row.lastSyncedAt;
+}
+
 /** Includes the workbooks whose first import did not complete. */
 export async function selectWorkbookIds(reader: SqlReader): Promise<string[]> {
   const rows = await reader.query<{ workbookId: string }>(
@@ -40,7 +51,7 @@ export function selectDownloadedWorkbooks(
   return reader.query<DownloadedWorkbook>(
     `SELECT workbook_id AS workbookId, company_id AS companyId, name,
        books_from AS booksFrom, last_synced_at AS lastSyncedAt
-     FROM workbooks WHERE company_id IS NOT NULL
+     FROM workbooks WHERE database_file_name IS NOT NULL AND company_id IS NOT NULL
      ORDER BY books_from DESC, rowid DESC`,
   );
 }
@@ -75,4 +86,17 @@ export function updateWorkbook(
      WHERE workbook_id = ?`,
     [companyId, name, booksFrom, lastSyncedAt, workbookId],
   );
+}
+
+/** Also deletes the workbook's sync log. */
+export async function deleteWorkbook(
+  writer: SqlWriter,
+  workbookId: string,
+): Promise<void> {
+  await writer.execute('DELETE FROM workbooks WHERE workbook_id = ?', [
+    workbookId,
+  ]);
+  await writer.execute('DELETE FROM sync_log WHERE workbook_id = ?', [
+    workbookId,
+  ]);
 }

@@ -1,3 +1,5 @@
+import { CompanyPickerScreen } from '../../screens/companies/CompanyPickerScreen';
+import { SyncLogScreen } from '../../screens/sync/SyncLogScreen';
 import type { ScreenMap } from '../routes';
 
 export type SyncRoutes = {
@@ -5,4 +7,7 @@ export type SyncRoutes = {
   SyncLog: undefined;
 };
 
-export const syncScreens: ScreenMap = {};
+export const syncScreens: ScreenMap = {
+  CompanyPicker: CompanyPickerScreen,
+  SyncLog: SyncLogScreen,
+};

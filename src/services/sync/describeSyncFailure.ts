@@ -20,3 +20,9 @@ export function describeSyncFailure(
     details: issues.map(issue => describeWorkbookIssue(i18n, issue)),
   };
 }
+
+/** Returns the cause and the advice as one message. */
+export function formatSyncFailure(i18n: I18n, failure: SyncFailure): string {
+  const { title, advice } = describeSyncFailure(i18n, failure);
+  return i18n.t('sync:failureText', { title, advice });
+}

@@ -6,10 +6,11 @@ import type { AccountContext } from '../accountContext';
 import { createDemoSource } from '../demo/demoSource';
 import { createGoogleSource } from './googleSource';
 import type { SyncOptions } from './syncBooks';
+import { clearSyncNotification } from './syncNotification';
 import { type SyncResult, syncWorkbook } from './syncWorkbook';
 
 /** `syncWorkbook` from the account's Drive, or from the sample workbook in the demo. */
-export function syncCompany(
+export async function syncCompany(
   account: AccountContext,
   workbookId: string,
   options: SyncOptions,
@@ -22,5 +23,7 @@ export function syncCompany(
   const source = account.isDemo
     ? createDemoSource(runtime, workbookId)
     : createGoogleSource(runtime.dependencies, workbookId, policy);
-  return syncWorkbook(account, source, options);
+  const result = await syncWorkbook(account, source, options);
+  await clearSyncNotification(account, workbookId);
+  return result;
 }

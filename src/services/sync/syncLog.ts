@@ -24,7 +24,7 @@ export interface SyncLogEntry {
   outcome: SyncOutcome;
 }
 
-export function hasChanges(outcome: SyncOutcome): boolean {
+function hasChanges(outcome: SyncOutcome): boolean {
   return outcome.status === 'updated'
     ? outcome.addedCount + outcome.changedCount + outcome.deletedCount > 0
     : outcome.status === 'imported';

@@ -54,9 +54,9 @@ async function recordFailure(
         outcome: { status: 'failed', failure },
       }),
     );
-  } catch (error) {
-    // A full disk also fails this write, which must not hide `failure`.
-    logError('Sync log write', error);
+  } catch {
+    account.unloggedSyncFailures.set(workbookId, failure);
+    account.runtime.notifyChange();
   }
 }
 
@@ -71,6 +71,7 @@ export function syncWorkbook(
 ): Promise<SyncResult> {
   const { workbookId } = source;
   return account.getSyncMutex(workbookId).runExclusive(async () => {
+    account.unloggedSyncFailures.delete(workbookId);
     try {
       const outcome = await syncBooks(account, source, options);
       return await recordSuccess(account, workbookId, options.trigger, outcome);
