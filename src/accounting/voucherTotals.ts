@@ -5,6 +5,8 @@ import type {
   Voucher,
   VoucherType,
 } from '@lekhapal/workbook';
+import type { GstAmounts } from './gst';
+import type { TaxableLine } from './hsnAnalysis';
 import { isCashOrBankRole, isPartyRole, type LedgerRole } from './ledgerRoles';
 import { negateAmount, PAISE_PER_RUPEE, sumBy } from './money';
 
@@ -16,15 +18,10 @@ export interface LedgerClassification {
 export type LedgerLookup = (ledgerId: string) => LedgerClassification;
 
 /** Amounts are positive for an ordinary voucher of any type. Only invoice types have GST amounts. */
-export interface VoucherTotals {
+export interface VoucherTotals extends GstAmounts {
   /** The ledger that names the voucher in lists: its party, if it has one. */
   mainLedgerId: string | null;
   totalAmount: Paise;
-  taxableAmount: Paise;
-  cgstAmount: Paise;
-  sgstAmount: Paise;
-  igstAmount: Paise;
-  cessAmount: Paise;
 }
 
 /**
@@ -53,7 +50,9 @@ export const MAIN_LEDGER_SIGNS: Record<VoucherType, 1 | -1> = {
   receipt: -1,
 };
 
-export function isInvoiceType(type: VoucherType): boolean {
+export type InvoiceType = 'sales' | 'purchase' | 'creditNote' | 'debitNote';
+
+export function isInvoiceType(type: VoucherType): type is InvoiceType {
   return (
     type === 'sales' ||
     type === 'purchase' ||
@@ -63,7 +62,7 @@ export function isInvoiceType(type: VoucherType): boolean {
 }
 
 /** Returns each ledger's net amount, in the order of its first entry. */
-export function sumEntriesByLedger(entries: Entry[]): Map<string, Paise> {
+function sumEntriesByLedger(entries: Entry[]): Map<string, Paise> {
   const amounts = new Map<string, Paise>();
   for (const { ledgerId, amount } of entries) {
     amounts.set(ledgerId, (amounts.get(ledgerId) ?? 0) + amount);
@@ -112,7 +111,7 @@ function findMainLedgerId(
 }
 
 export function getInvoiceEntryKind(
-  entry: Entry,
+  entry: TaxableLine & { ledgerId: string },
   { role, taxType }: LedgerClassification,
   voucherType: VoucherType,
   mainLedgerId: string | null,
@@ -198,7 +197,7 @@ function getDebitTotal({ entries }: Voucher): Paise {
   return debitTotal;
 }
 
-function createUntaxedTotals(
+export function createUntaxedTotals(
   mainLedgerId: string | null,
   totalAmount: Paise,
 ): VoucherTotals {
