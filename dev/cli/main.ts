@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { createBalanceSheetCommand } from './commands/balanceSheet';
 import { createLedgerCommand } from './commands/ledger';
+import { createPrintCommand } from './commands/print';
 import { createProfitAndLossCommand } from './commands/profitAndLoss';
 import { createStockSummaryCommand } from './commands/stockSummary';
 import { createTrialBalanceCommand } from './commands/trialBalance';
@@ -14,6 +15,7 @@ new Command('npm run -s cli --')
   .addCommand(createBalanceSheetCommand())
   .addCommand(createLedgerCommand())
   .addCommand(createStockSummaryCommand())
+  .addCommand(createPrintCommand())
   .parseAsync()
   .catch((error: Error) => {
     console.error(error.message);

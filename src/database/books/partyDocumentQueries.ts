@@ -1,0 +1,63 @@
+import type { Paise, Quantity } from '@lekhapal/workbook';
+import type { Period } from '../../accounting/periods';
+import type { SqlReader } from '../../platform/sqlite';
+import { selectRows, sql } from '../sqlFragment';
+
+export interface PartyDetails {
+  ledgerId: string;
+  name: string;
+  address: string | null;
+  state: string | null;
+  gstin: string | null;
+  pan: string | null;
+}
+
+export interface BoughtItem {
+  name: string;
+  unit: string | null;
+  invoiceCount: number;
+  quantity: Quantity;
+  amount: Paise;
+}
+
+/** Returns null unless `ledgerId` is a debtor or creditor. */
+export async function selectPartyDetails(
+  reader: SqlReader,
+  ledgerId: string,
+): Promise<PartyDetails | null> {
+  const [party] = await selectRows<PartyDetails>(
+    reader,
+    sql`SELECT ledger_id AS ledgerId, name, address, state, gstin, pan FROM ledgers
+    WHERE ledger_id = ${ledgerId} AND role IN ('debtor', 'creditor')`,
+  );
+  return party ?? null;
+}
+
+/** Sums the sales vouchers on which the party is the only buyer. The largest amount is first. */
+export function selectBoughtItems(
+  reader: SqlReader,
+  ledgerId: string,
+  period: Period,
+): Promise<BoughtItem[]> {
+  return selectRows(
+    reader,
+    sql`SELECT item.name, item.unit, count(DISTINCT line.voucher_key) AS invoiceCount,
+      sum(line.quantity) AS quantity, sum(line.amount) AS amount
+    FROM (
+      SELECT DISTINCT entry.voucher_key
+      FROM ledgers AS party
+      CROSS JOIN entries AS entry USING (ledger_key)
+      CROSS JOIN vouchers AS voucher USING (voucher_key)
+      WHERE party.ledger_id = ${ledgerId} AND entry.date BETWEEN ${period.from} AND ${period.to}
+        AND voucher.type = 'sales' AND voucher.main_ledger_key = party.ledger_key
+        AND NOT EXISTS (
+          SELECT 1 FROM entries AS other CROSS JOIN ledgers USING (ledger_key)
+          WHERE other.voucher_key = entry.voucher_key AND other.ledger_key <> party.ledger_key
+            AND other.amount > 0 AND ledgers.role IN ('debtor', 'creditor')
+        )
+    ) AS sale
+    CROSS JOIN inventory_lines AS line USING (voucher_key)
+    CROSS JOIN stock_items AS item USING (item_key)
+    GROUP BY item.item_key ORDER BY sum(line.amount) DESC, item.name`,
+  );
+}

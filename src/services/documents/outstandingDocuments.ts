@@ -1,0 +1,80 @@
+import { formatBalance } from '../../accounting/money';
+import type { CompanyContext } from '../companyContext';
+import {
+  buildPartyOutstandingTable,
+  buildPartyWiseTable,
+} from '../outstanding/outstandingTables';
+import { formatBillLines } from '../outstanding/outstandingText';
+import { getPartyOutstanding } from '../outstanding/partyOutstanding';
+import { getPartyWiseReport } from '../outstanding/partyWiseReport';
+import type { AgeingTotals } from '../../accounting/ageing';
+import { type DocumentContext, getDocumentContext } from './documentContext';
+import { requireFound } from './documentError';
+import type {
+  CompanyOutstandingRequest,
+  PartyOutstandingRequest,
+} from './documentRequest';
+import {
+  formatAmountLine,
+  formatBold,
+  formatMessageList,
+  formatUpiLine,
+  type MessageParagraph,
+} from './messageText';
+import type { PreparedDocument } from './preparedDocument';
+import { prepareReportDocument } from './reportDocument';
+
+function describeTotals(
+  { i18n: { t } }: DocumentContext,
+  { amount, overdueAmount }: AgeingTotals,
+): MessageParagraph {
+  if (amount === 0) {
+    return [t('documents:message.noOutstanding')];
+  }
+  return [
+    formatBold(`${t('columns.total')}: ${formatBalance(amount)}`),
+    overdueAmount !== 0 &&
+      formatAmountLine(t('documents:message.overdue'), Math.abs(overdueAmount)),
+  ];
+}
+
+export async function buildPartyOutstanding(
+  company: CompanyContext,
+  { ledgerId, asOfDate }: PartyOutstandingRequest,
+): Promise<PreparedDocument> {
+  const context = await getDocumentContext(company);
+  const { i18n } = context;
+  const outstanding = requireFound(
+    i18n,
+    await getPartyOutstanding(company, ledgerId, asOfDate),
+  );
+  const summary = [
+    describeTotals(context, outstanding),
+    formatBillLines(i18n, outstanding.bills),
+    [outstanding.amount > 0 && formatUpiLine(context)],
+  ];
+  return prepareReportDocument(
+    context,
+    buildPartyOutstandingTable(i18n, outstanding),
+    summary,
+    outstanding.amount,
+  );
+}
+
+export async function buildCompanyOutstanding(
+  company: CompanyContext,
+  { side, asOfDate }: CompanyOutstandingRequest,
+): Promise<PreparedDocument> {
+  const context = await getDocumentContext(company);
+  const report = await getPartyWiseReport(company, { side, asOfDate });
+  return prepareReportDocument(
+    context,
+    buildPartyWiseTable(context.i18n, report),
+    [
+      describeTotals(context, report.totals),
+      formatMessageList(context, report.rows, party =>
+        formatAmountLine(party.name, Math.abs(party.amount)),
+      ),
+    ],
+  );
+}
