@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { createBalanceSheetCommand } from './commands/balanceSheet';
 import { createLedgerCommand } from './commands/ledger';
+import { createOutstandingCommand } from './commands/outstanding';
 import { createPrintCommand } from './commands/print';
 import { createProfitAndLossCommand } from './commands/profitAndLoss';
 import { createStockSummaryCommand } from './commands/stockSummary';
@@ -14,6 +15,7 @@ new Command('npm run -s cli --')
   .addCommand(createProfitAndLossCommand())
   .addCommand(createBalanceSheetCommand())
   .addCommand(createLedgerCommand())
+  .addCommand(createOutstandingCommand())
   .addCommand(createStockSummaryCommand())
   .addCommand(createPrintCommand())
   .parseAsync()

@@ -2,6 +2,7 @@ import { parseIsoDate } from '../../accounting/dates';
 import type { SqlWriter } from '../../platform/sqlite';
 import { insertRows, type SqlRow, type TableColumns } from '../insertRows';
 import { buildKeyCondition, type KeySelection } from '../keyFilter';
+import { createRawSql } from '../sqlFragment';
 import {
   computeOpenBills,
   type PartyBills,
@@ -52,13 +53,10 @@ export async function rebuildOpenBills(
   await writer.execute(
     `INSERT INTO party_entry_statistics (ledger_key, last_entry_date, entry_count)
      SELECT ledger_key, max(date), count(*) FROM entries
-     WHERE ledger_key IN (SELECT ledger_key FROM ledgers WHERE ${IS_PARTY} AND ${isSelected})
+     WHERE ledger_key IN (SELECT ledger_key FROM ledgers WHERE ${IS_PARTY.text} AND ${isSelected})
      GROUP BY ledger_key`,
   );
-  const parties = await selectParties(writer, {
-    sql: isSelected,
-    parameters: [],
-  });
+  const parties = await selectParties(writer, createRawSql(isSelected));
   for (const batch of splitIntoBatches(parties)) {
     const partyBills = await computeOpenBills(writer, batch, MAX_DATE);
     await insertRows(writer, OPEN_BILLS, partyBills.flatMap(convertToRows));

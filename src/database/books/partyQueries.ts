@@ -1,11 +1,7 @@
 import type { EpochDay, Paise } from '@lekhapal/workbook';
 import type { LedgerRole } from '../../accounting/ledgerRoles';
-import type { SqlReader, SqlValue } from '../../platform/sqlite';
-
-export interface SqlCondition {
-  sql: string;
-  parameters: SqlValue[];
-}
+import type { SqlReader } from '../../platform/sqlite';
+import { selectRows, sql, type SqlFragment } from '../sqlFragment';
 
 /** Selects all parties unless one of the ids is set. */
 export interface PartyScope {
@@ -15,71 +11,83 @@ export interface PartyScope {
   groupId?: string;
 }
 
-export interface PartyIdentity {
+export interface LedgerIdentity {
   ledgerId: string;
   name: string;
   role: LedgerRole;
-  /** The `ledgers.mobile_numbers` column. */
+  /** The workbook's mobile numbers, separated by commas. */
   storedNumbers: string;
 }
 
-export interface PartyRecord extends PartyIdentity {
+export interface PartyRecord extends LedgerIdentity {
   ledgerKey: number;
   openingBalance: Paise;
   creditDays: number;
   entryCount: number;
 }
 
-export const IS_PARTY = "role IN ('debtor', 'creditor')";
+export interface PartyGroup {
+  groupId: string;
+  name: string;
+}
 
-export const PARTY_IDENTITY_COLUMNS =
-  'ledger_id AS ledgerId, ledgers.name AS name, role, mobile_numbers AS storedNumbers';
+export const IS_PARTY = sql`role IN ('debtor', 'creditor')`;
 
-const IS_IN_GROUP = `group_key IN (
-  WITH RECURSIVE subtree (group_key) AS (
-    SELECT group_key FROM ledger_groups WHERE group_id = ?
-    UNION ALL
-    SELECT child.group_key FROM ledger_groups child
-    JOIN subtree ON child.parent_key = subtree.group_key
-  )
-  SELECT group_key FROM subtree
-)`;
+export const LEDGER_IDENTITY_COLUMNS = sql`
+  ledger_id AS ledgerId, ledgers.name AS name, role, mobile_numbers AS storedNumbers`;
+
+function buildGroupCondition(groupId: string): SqlFragment {
+  return sql`group_key IN (
+    WITH RECURSIVE subtree (group_key) AS (
+      SELECT group_key FROM ledger_groups WHERE group_id = ${groupId}
+      UNION ALL
+      SELECT child.group_key FROM subtree
+      JOIN ledger_groups AS child ON child.parent_key = subtree.group_key
+    )
+    SELECT group_key FROM subtree
+  )`;
+}
 
 /**
- * Returns a condition on `ledgers` for the parties in `scope` whose rows in `open_bills` are valid
- * on its date (`stored`), or for those with later entries (`recomputed`).
+ * Returns a condition on `ledgers` for the parties in scope whose rows in `open_bills` are valid on
+ * `asOfDate` (`stored`), or for those with later entries (`recomputed`).
  */
 export function buildPartyCondition(
-  scope: PartyScope,
+  { asOfDate, ledgerId, groupId }: PartyScope,
   billSource: 'stored' | 'recomputed',
-): SqlCondition {
-  const operator = billSource === 'stored' ? 'NOT IN' : 'IN';
-  const clauses = [
-    `ledger_key ${operator} (
-      SELECT ledger_key FROM party_entry_statistics WHERE last_entry_date > ?
-    )`,
-  ];
-  const parameters: SqlValue[] = [scope.asOfDate];
-  if (scope.ledgerId !== undefined) {
-    clauses.push('ledger_id = ?');
-    parameters.push(scope.ledgerId);
-  }
-  if (scope.groupId !== undefined) {
-    clauses.push(IS_IN_GROUP);
-    parameters.push(scope.groupId);
-  }
-  return { sql: clauses.join(' AND '), parameters };
+): SqlFragment {
+  const operator = billSource === 'stored' ? sql`NOT IN` : sql`IN`;
+  return sql`ledgers.ledger_key ${operator} (
+      SELECT ledger_key FROM party_entry_statistics WHERE last_entry_date > ${asOfDate}
+    )
+    ${ledgerId === undefined ? sql`` : sql`AND ledger_id = ${ledgerId}`}
+    ${groupId === undefined ? sql`` : sql`AND ${buildGroupCondition(groupId)}`}`;
 }
 
 export function selectParties(
   reader: SqlReader,
-  condition: SqlCondition,
+  condition: SqlFragment,
 ): Promise<PartyRecord[]> {
+  return selectRows(
+    reader,
+    sql`SELECT ${LEDGER_IDENTITY_COLUMNS}, ledger_key AS ledgerKey,
+        opening_balance AS openingBalance, coalesce(credit_days, 0) AS creditDays,
+        coalesce(entry_count, 0) AS entryCount
+      FROM ledgers LEFT JOIN party_entry_statistics USING (ledger_key)
+      WHERE ${IS_PARTY} AND ${condition}`,
+  );
+}
+
+/** Returns Sundry Debtors, Sundry Creditors and their subgroups, each parent before its children. */
+export function selectPartyGroups(reader: SqlReader): Promise<PartyGroup[]> {
   return reader.query(
-    `SELECT ${PARTY_IDENTITY_COLUMNS}, ledger_key AS ledgerKey, opening_balance AS openingBalance,
-       coalesce(credit_days, 0) AS creditDays, coalesce(entry_count, 0) AS entryCount
-     FROM ledgers LEFT JOIN party_entry_statistics USING (ledger_key)
-     WHERE ${IS_PARTY} AND ${condition.sql}`,
-    condition.parameters,
+    `WITH RECURSIVE subtree (group_key, group_id, name, path) AS (
+       SELECT group_key, group_id, name, name FROM ledger_groups
+       WHERE reserved_name IN ('Sundry Debtors', 'Sundry Creditors')
+       UNION ALL
+       SELECT child.group_key, child.group_id, child.name, path || char(9) || child.name
+       FROM subtree JOIN ledger_groups AS child ON child.parent_key = subtree.group_key
+     )
+     SELECT group_id AS groupId, name FROM subtree ORDER BY path COLLATE NOCASE`,
   );
 }

@@ -1,0 +1,26 @@
+import type { SqlReader } from '../../platform/sqlite';
+import { selectRows, sql } from '../sqlFragment';
+import { LEDGER_IDENTITY_COLUMNS, type LedgerIdentity } from './partyQueries';
+
+export async function selectLedgerIdentity(
+  reader: SqlReader,
+  ledgerId: string,
+): Promise<LedgerIdentity | null> {
+  const [ledger] = await selectRows<LedgerIdentity>(
+    reader,
+    sql`SELECT ${LEDGER_IDENTITY_COLUMNS} FROM ledgers WHERE ledger_id = ${ledgerId}`,
+  );
+  return ledger ?? null;
+}
+
+/** Returns the ids of the ledgers whose workbook numbers contain the text `mobileNumber`. */
+export async function selectLedgerIdsByNumber(
+  reader: SqlReader,
+  mobileNumber: string,
+): Promise<string[]> {
+  const rows = await reader.query<{ ledgerId: string }>(
+    'SELECT ledger_id AS ledgerId FROM ledgers WHERE instr(mobile_numbers, ?) > 0 ORDER BY name',
+    [mobileNumber],
+  );
+  return rows.map(row => row.ledgerId);
+}

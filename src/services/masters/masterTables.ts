@@ -1,0 +1,79 @@
+import type { LedgerMasterFilter } from '../../database/books/masterQueries';
+import type { ReportTable } from '../../documents/reportTable';
+import type { CompanyContext } from '../companyContext';
+import { formatMobileNumbers } from '../contacts/mobileNumberFormat';
+import { createSearchSubtitles } from '../search/searchSubtitles';
+import { getAllItems } from './itemMasters';
+import { getAllLedgers } from './ledgerMasters';
+
+const LEDGER_TEXT_FIELDS = [
+  'name',
+  'group',
+  'mobile',
+  'gstin',
+  'state',
+] as const;
+const ITEM_TEXT_FIELDS = ['name', 'stockGroup', 'hsn', 'gstRate'] as const;
+
+export async function getLedgerMasterTable(
+  company: CompanyContext,
+  filter: LedgerMasterFilter,
+): Promise<ReportTable> {
+  const { i18n } = company.account.runtime;
+  const ledgers = await getAllLedgers(company, filter);
+  return {
+    title: filter.withoutMobileOnly
+      ? i18n.t('masters:withoutMobileTitle')
+      : i18n.t('masters:kinds.ledgers'),
+    subtitles: createSearchSubtitles(i18n, filter.searchText),
+    columns: [
+      ...LEDGER_TEXT_FIELDS.map(field => ({
+        heading: i18n.t(`masters:fields.${field}`),
+        isNumeric: false,
+      })),
+      { heading: i18n.t('columns.openingBalance'), isNumeric: true },
+    ],
+    rows: ledgers.map(ledger => ({
+      cells: [
+        ledger.name,
+        ledger.groupName,
+        formatMobileNumbers(ledger.mobileNumbers),
+        ledger.gstin,
+        ledger.state,
+        { kind: 'balance', value: ledger.openingBalance },
+      ],
+    })),
+    totalRows: [],
+  };
+}
+
+export async function getItemMasterTable(
+  company: CompanyContext,
+  searchText: string,
+): Promise<ReportTable> {
+  const { i18n } = company.account.runtime;
+  const items = await getAllItems(company, searchText);
+  return {
+    title: i18n.t('masters:kinds.items'),
+    subtitles: createSearchSubtitles(i18n, searchText),
+    columns: [
+      ...ITEM_TEXT_FIELDS.map(field => ({
+        heading: i18n.t(`masters:fields.${field}`),
+        isNumeric: false,
+      })),
+      { heading: i18n.t('masters:fields.openingQuantity'), isNumeric: true },
+      { heading: i18n.t('masters:fields.openingValue'), isNumeric: true },
+    ],
+    rows: items.map(item => ({
+      cells: [
+        item.name,
+        item.groupName,
+        item.hsn,
+        item.gstRate === null ? null : `${item.gstRate}%`,
+        { kind: 'quantity', value: item.openingQuantity, unit: item.unit },
+        { kind: 'amount', value: item.openingValue },
+      ],
+    })),
+    totalRows: [],
+  };
+}

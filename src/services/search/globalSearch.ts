@@ -1,0 +1,125 @@
+import type { i18n as I18n } from 'i18next';
+import {
+  type NameMatch,
+  selectItemCandidates,
+  selectLedgerCandidates,
+  selectVouchersByDigitRuns,
+  selectVouchersByNumber,
+  type VoucherMatch,
+} from '../../database/books/searchQueries';
+import type { SqlReader } from '../../platform/sqlite';
+import type { CompanyContext } from '../companyContext';
+import { type Candidate, getWordFragments, rankCandidates } from './fuzzyMatch';
+import { splitSearchWords } from './textFilter';
+
+/** Fuse is too slow for every name, so SQLite selects this many of each kind for it to rank. */
+const MAX_CANDIDATE_COUNT = 30;
+const MAX_WORD_COUNT = 6;
+
+const REPORT_NAMES = [
+  'receivables',
+  'payables',
+  'balanceSheet',
+  'profitAndLoss',
+  'trialBalance',
+  'groupSummary',
+  'dayBook',
+  'cashBankBook',
+  'salesRegister',
+  'purchaseRegister',
+  'stockSummary',
+  'posBills',
+  'ledgers',
+  'items',
+] as const;
+export type ReportName = (typeof REPORT_NAMES)[number];
+
+export type SearchHit =
+  | { kind: 'report'; id: ReportName }
+  | ({ kind: 'ledger' | 'item' } & NameMatch)
+  | ({ kind: 'voucher' } & VoucherMatch);
+
+function createReportCandidates(i18n: I18n): Candidate<SearchHit>[] {
+  return REPORT_NAMES.map(id => ({
+    text: `${i18n.t(`search:reports.${id}`)} ${i18n.t(`search:keywords.${id}`)}`,
+    value: { kind: 'report', id },
+  }));
+}
+
+function createNameCandidates(
+  kind: 'ledger' | 'item',
+  matches: NameMatch[],
+): Candidate<SearchHit>[] {
+  return matches.map(match => ({
+    text: match.name,
+    value: { kind, ...match },
+  }));
+}
+
+async function findNames(
+  reader: SqlReader,
+  i18n: I18n,
+  words: string[],
+): Promise<SearchHit[]> {
+  const fragments = words.flatMap(getWordFragments);
+  const candidates = [
+    ...createReportCandidates(i18n),
+    ...createNameCandidates(
+      'ledger',
+      await selectLedgerCandidates(reader, fragments, MAX_CANDIDATE_COUNT),
+    ),
+    ...createNameCandidates(
+      'item',
+      await selectItemCandidates(reader, fragments, MAX_CANDIDATE_COUNT),
+    ),
+  ].filter(({ text }) =>
+    fragments.some(fragment => text.toLowerCase().includes(fragment)),
+  );
+  return rankCandidates(candidates, words);
+}
+
+/** The digits must match exactly. Other words can match the number, the voucher type or the party. */
+async function findVouchers(
+  reader: SqlReader,
+  text: string,
+): Promise<SearchHit[]> {
+  const digitRuns = text.match(/\d+/g)?.slice(0, MAX_WORD_COUNT);
+  const words = text.match(/[^\d\s/#.-]+/g)?.slice(0, MAX_WORD_COUNT);
+  const matches = [
+    ...(await selectVouchersByNumber(reader, text, MAX_CANDIDATE_COUNT)),
+    ...(digitRuns
+      ? await selectVouchersByDigitRuns(reader, digitRuns, MAX_CANDIDATE_COUNT)
+      : []),
+  ];
+  const distinctMatches = new Map(matches.map(match => [match.id, match]));
+  const candidates = Array.from(
+    distinctMatches.values(),
+    (match): Candidate<SearchHit> => ({
+      text: [
+        match.number,
+        match.voucherType,
+        match.typeName,
+        match.ledgerName,
+      ].join(' '),
+      value: { kind: 'voucher', ...match },
+    }),
+  );
+  return words
+    ? rankCandidates(candidates, words)
+    : candidates.map(candidate => candidate.value);
+}
+
+/** Finds reports, ledgers and items by name and vouchers by number, best match first. A blank text lists the reports. */
+export async function searchCompany(
+  company: CompanyContext,
+  searchText: string,
+): Promise<SearchHit[]> {
+  const words = splitSearchWords(searchText).slice(0, MAX_WORD_COUNT);
+  if (words.length === 0) {
+    return REPORT_NAMES.map(id => ({ kind: 'report', id }));
+  }
+  return company.books.read(async reader => [
+    ...(await findVouchers(reader, words.join(' '))),
+    ...(await findNames(reader, company.account.runtime.i18n, words)),
+  ]);
+}
