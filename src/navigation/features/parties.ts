@@ -1,4 +1,11 @@
 import type { EpochDay } from '@lekhapal/workbook';
+import { ItemMasterScreen } from '../../screens/masters/ItemMasterScreen';
+import { LedgerMasterScreen } from '../../screens/masters/LedgerMasterScreen';
+import { MastersScreen } from '../../screens/masters/MastersScreen';
+import { AgeingSlabsScreen } from '../../screens/outstanding/AgeingSlabsScreen';
+import { OutstandingScreen } from '../../screens/outstanding/OutstandingScreen';
+import { PartyOutstandingScreen } from '../../screens/outstanding/PartyOutstandingScreen';
+import { SearchScreen } from '../../screens/search/SearchScreen';
 import type { ScreenMap } from '../routes';
 
 export type PartiesRoutes = {
@@ -11,4 +18,12 @@ export type PartiesRoutes = {
   Search: undefined;
 };
 
-export const partiesScreens: ScreenMap = {};
+export const partiesScreens: ScreenMap = {
+  Outstanding: OutstandingScreen,
+  PartyOutstanding: PartyOutstandingScreen,
+  AgeingSlabs: AgeingSlabsScreen,
+  Masters: MastersScreen,
+  LedgerMaster: LedgerMasterScreen,
+  ItemMaster: ItemMasterScreen,
+  Search: SearchScreen,
+};
