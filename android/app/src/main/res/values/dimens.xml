@@ -1,0 +1,3 @@
+<resources>
+    <dimen name="bubble_size">56dp</dimen>
+</resources>

@@ -1,0 +1,3 @@
+<paths>
+    <cache-path name="documents" path="documents/" />
+</paths>
