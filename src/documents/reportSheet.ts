@@ -17,13 +17,15 @@ const MAX_UNWRAPPED_LENGTH = 16;
 const REPORT_TEMPLATE: SheetTemplate = {
   markup: `{{>letterhead}}
 <h1 class="spaced">{{title}}</h1>
-{{#subtitles}}<p class="center">{{.}}</p>{{/subtitles}}
+{{#subtitles}}<p class="center subtitle">{{.}}</p>{{/subtitles}}
 <table class="ruled spaced report{{#isDense}} dense{{/isDense}}">{{>table}}</table>
 {{#upi}}<div class="spaced unbroken">{{>upi}}</div>{{/upi}}`,
   styles: `
+@page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 7pt sans-serif; } }
+h1 + .subtitle { font-size: 10pt; font-weight: bold; }
 .report { font-size: 8.5pt; }
 .dense { font-size: 7pt; }
-.dense th, .dense td { padding: 0.8mm; }
+.dense th, .dense td { padding: 0.7mm 1.2mm; }
 .report th { white-space: normal; }
 .report .text { min-width: 24mm; }
 .report .depth-1 > :first-child { padding-left: 5mm; }

@@ -1,29 +1,44 @@
 // Reads a PDF from stdin and prints its pages as JSON. It runs in its own process, because PDF.js
 // is an ES module that Jest cannot load.
-import { Buffer } from 'node:buffer';
 import { buffer } from 'node:stream/consumers';
 import jsQR from 'jsqr';
-import { PNG } from 'pngjs';
-import { extractText, getDocumentProxy, renderPageAsImage } from 'unpdf';
+import {
+  createIsomorphicCanvasFactory,
+  extractText,
+  getDocumentProxy,
+} from 'unpdf';
 
-const SCAN_DOTS_PER_INCH = 300;
+const PRINTER_DOTS_PER_INCH = 300;
 const POINTS_PER_INCH = 72;
 
 async function decodeQr(pdf, pageNumber) {
-  const image = await renderPageAsImage(pdf, pageNumber, {
-    canvasImport: () => import('@napi-rs/canvas'),
-    scale: SCAN_DOTS_PER_INCH / POINTS_PER_INCH,
+  const page = await pdf.getPage(pageNumber);
+  const viewport = page.getViewport({
+    scale: PRINTER_DOTS_PER_INCH / POINTS_PER_INCH,
   });
-  const { data, width, height } = PNG.sync.read(Buffer.from(image));
+  const { canvas, context } = pdf.canvasFactory.create(
+    viewport.width,
+    viewport.height,
+  );
+  await page.render({ canvas, canvasContext: context, viewport }).promise;
+  const { data, width, height } = context.getImageData(
+    0,
+    0,
+    canvas.width,
+    canvas.height,
+  );
   return (
     jsQR(data, width, height, { inversionAttempts: 'dontInvert' })?.data ?? null
   );
 }
 
 async function readPages() {
+  const CanvasFactory = await createIsomorphicCanvasFactory(
+    () => import('@napi-rs/canvas'),
+  );
   const pdf = await getDocumentProxy(
     new Uint8Array(await buffer(process.stdin)),
-    { verbosity: 0 },
+    { CanvasFactory },
   );
   const { text: pageTexts } = await extractText(pdf);
   const pages = [];

@@ -1,7 +1,7 @@
 import type { Paise, Quantity } from '@lekhapal/workbook';
 import type { Period } from '../../accounting/periods';
 import type { SqlReader } from '../../platform/sqlite';
-import { selectRows, sql } from '../sqlFragment';
+import { selectRows, sql, type SqlFragment } from '../sqlFragment';
 
 export interface PartyDetails {
   ledgerId: string;
@@ -18,6 +18,21 @@ export interface BoughtItem {
   invoiceCount: number;
   quantity: Quantity;
   amount: Paise;
+}
+
+const OTHER_PARTY_ENTRIES = sql`SELECT 1 FROM entries AS other CROSS JOIN ledgers USING (ledger_key)
+  WHERE other.voucher_key = entry.voucher_key AND other.ledger_key <> party.ledger_key
+    AND ledgers.role IN ('debtor', 'creditor')`;
+
+/** The FROM and WHERE clauses for each `entry` of `party` in `period`, with its `voucher`. */
+function buildPartyVoucherSource(
+  ledgerId: string,
+  period: Period,
+): SqlFragment {
+  return sql`FROM ledgers AS party
+    CROSS JOIN entries AS entry USING (ledger_key)
+    CROSS JOIN vouchers AS voucher USING (voucher_key)
+    WHERE party.ledger_id = ${ledgerId} AND entry.date BETWEEN ${period.from} AND ${period.to}`;
 }
 
 /** Returns null unless `ledgerId` is a debtor or creditor. */
@@ -45,19 +60,27 @@ export function selectBoughtItems(
       sum(line.quantity) AS quantity, sum(line.amount) AS amount
     FROM (
       SELECT DISTINCT entry.voucher_key
-      FROM ledgers AS party
-      CROSS JOIN entries AS entry USING (ledger_key)
-      CROSS JOIN vouchers AS voucher USING (voucher_key)
-      WHERE party.ledger_id = ${ledgerId} AND entry.date BETWEEN ${period.from} AND ${period.to}
+      ${buildPartyVoucherSource(ledgerId, period)}
         AND voucher.type = 'sales' AND voucher.main_ledger_key = party.ledger_key
-        AND NOT EXISTS (
-          SELECT 1 FROM entries AS other CROSS JOIN ledgers USING (ledger_key)
-          WHERE other.voucher_key = entry.voucher_key AND other.ledger_key <> party.ledger_key
-            AND other.amount > 0 AND ledgers.role IN ('debtor', 'creditor')
-        )
+        AND NOT EXISTS (${OTHER_PARTY_ENTRIES} AND other.amount > 0)
     ) AS sale
     CROSS JOIN inventory_lines AS line USING (voucher_key)
     CROSS JOIN stock_items AS item USING (item_key)
     GROUP BY item.item_key ORDER BY sum(line.amount) DESC, item.name`,
   );
+}
+
+/** Leaves out the vouchers that have another party, because their narrations can describe it. */
+export async function selectPartyNarrations(
+  reader: SqlReader,
+  ledgerId: string,
+  period: Period,
+): Promise<Map<string, string>> {
+  const rows = await selectRows<{ voucherId: string; narration: string }>(
+    reader,
+    sql`SELECT voucher.voucher_id AS voucherId, voucher.narration
+    ${buildPartyVoucherSource(ledgerId, period)}
+      AND voucher.narration IS NOT NULL AND NOT EXISTS (${OTHER_PARTY_ENTRIES})`,
+  );
+  return new Map(rows.map(row => [row.voucherId, row.narration]));
 }

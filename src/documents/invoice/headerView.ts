@@ -87,8 +87,10 @@ function getGstValues(
 ): Record<string, string | undefined> {
   const { placeOfSupply, reverseCharge } = invoice.printDetails;
   const { buyer } = getInvoiceParties(company, invoice);
+  // CGST shows a supply within the state, also to a buyer from another one.
+  const destination = invoice.totals.cgstAmount === 0 ? buyer : company;
   return {
-    'Place of Supply': placeOfSupply ?? findGstState(buyer)?.name,
+    'Place of Supply': placeOfSupply ?? findGstState(destination)?.name,
     'Reverse Charge': reverseCharge ? 'Yes' : 'No',
   };
 }

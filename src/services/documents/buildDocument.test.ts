@@ -109,6 +109,14 @@ describe('with one sale and one receipt', () => {
     ).rejects.toMatchObject({ code: 'notFound' });
   });
 
+  it('never prints the narration of a shared voucher in a statement', async () => {
+    await changePrintConfig(company, { blocks: { narration: true } });
+
+    expect(
+      await renderDocumentText(company, createRequest('statement')),
+    ).not.toContain('Verma');
+  });
+
   it('asks a party with an advance for no UPI payment', async () => {
     expect(
       await renderDocumentText(

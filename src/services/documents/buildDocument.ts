@@ -1,3 +1,8 @@
+import {
+  buildCashBankDocument,
+  buildDayBookDocument,
+  buildRegisterDocument,
+} from '../books/bookDocuments';
 import type { CompanyContext } from '../companyContext';
 import type { DocumentRequest } from './documentRequest';
 import {
@@ -45,6 +50,14 @@ export function buildDocument(
       return buildTrialBalanceDocument(company, request);
     case 'stockSummary':
       return buildStockSummaryDocument(company, request);
+    case 'dayBook':
+      return buildDayBookDocument(company, request.period);
+    case 'salesRegister':
+      return buildRegisterDocument(company, 'sales', request.period);
+    case 'purchaseRegister':
+      return buildRegisterDocument(company, 'purchase', request.period);
+    case 'cashBankBook':
+      return buildCashBankDocument(company, request.period);
     case 'outstanding':
       return buildCompanyOutstanding(company, request);
   }

@@ -30,7 +30,15 @@ export interface VoucherRequest {
 }
 
 export interface CompanyPeriodRequest {
-  kind: 'balanceSheet' | 'profitAndLoss' | 'trialBalance' | 'stockSummary';
+  kind:
+    | 'balanceSheet'
+    | 'profitAndLoss'
+    | 'trialBalance'
+    | 'stockSummary'
+    | 'dayBook'
+    | 'salesRegister'
+    | 'purchaseRegister'
+    | 'cashBankBook';
   period: Period;
 }
 

@@ -2,6 +2,7 @@ import { isPartyRole } from '../../accounting/ledgerRoles';
 import { formatBalance } from '../../accounting/money';
 import { formatPeriod, type Period } from '../../accounting/periods';
 import type { LedgerPeriodBalance } from '../../database/books/balanceQueries';
+import { selectPartyNarrations } from '../../database/books/partyDocumentQueries';
 import { buildFileName } from '../../documents/fileName';
 import type { ReportTable } from '../../documents/reportTable';
 import type { CompanyContext } from '../companyContext';
@@ -52,9 +53,14 @@ export async function getPartyStatement(
     statement && isPartyRole(statement.balance.role) ? statement : null,
   );
   const { blocks } = await getPrintConfig(company);
+  const narrations = blocks.narration
+    ? await company.books.read(reader =>
+        selectPartyNarrations(reader, request.ledgerId, request.period),
+      )
+    : null;
   const partyRows = rows.map(row => ({
     ...row,
-    particulars: [row.particulars, blocks.narration && row.narration]
+    particulars: [row.particulars, narrations?.get(row.voucherId)]
       .filter(Boolean)
       .join(': '),
     narration: null,
