@@ -35,6 +35,7 @@ export {
   createManifestRows,
   serializeBalances,
   serializeBooks,
+  serializeBooksWithoutManifest,
   serializeCompany,
   serializeManifest,
   serializeMasters,

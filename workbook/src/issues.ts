@@ -37,6 +37,7 @@ export type WorkbookIssueCode =
   | 'tooManyItems'
   | 'tooManyLines'
   | 'groupTooDeep'
+  | 'voucherWithoutEntries'
   | 'unreadableMobile'
   | 'unreadableDetails';
 

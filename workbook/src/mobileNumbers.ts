@@ -1,6 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
-export interface MobileCell {
+interface MobileCell {
   /** Distinct E.164 numbers, in the order written. */
   mobileNumbers: string[];
   hasUnreadablePart: boolean;
@@ -9,6 +9,9 @@ export interface MobileCell {
 const INDIA_PREFIX = '+91';
 const INDIAN_NUMBER = /^(?:\+91|0091|91)?0?([1-9]\d{9})$/;
 const FOREIGN_NUMBER = /^(?:\+|00)?([1-9]\d{7,14})$/;
+
+/** One digit too few or too many. Read as a foreign number, it could be a stranger's. */
+const MISTYPED_INDIAN_NUMBER = /^(\d{1,10}|[6-9]\d{10})$/;
 
 /** Punctuation between two numbers, or a word such as `or` or a contact's name. */
 const NUMBER_SEPARATOR = /[,;:/|&\na-z]+/i;
@@ -24,8 +27,7 @@ function parseIndianNumber(digits: string): string | null {
 
 function parseForeignNumber(digits: string): string | null {
   const match = FOREIGN_NUMBER.exec(digits);
-  // Fewer than 11 characters are more likely an Indian number with a digit missing.
-  if (!match || digits.length < 11) {
+  if (!match || MISTYPED_INDIAN_NUMBER.test(digits)) {
     return null;
   }
   const phoneNumber = parsePhoneNumberFromString(`+${match[1]}`);
@@ -57,6 +59,7 @@ function parseCellPart(part: string): string[] {
 /** Reads phone numbers as people store them. A number with no country code is Indian. */
 export function parseMobileCell(text: string): MobileCell {
   const numbersByPart = text
+    .replace(/^(\d{10,})\.0$/, '$1') // A numeric column that a script saved as text.
     .split(NUMBER_SEPARATOR)
     .filter(part => /\d/.test(part))
     .map(parseCellPart);

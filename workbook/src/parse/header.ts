@@ -14,7 +14,7 @@ export interface LocatedColumn extends Pick<
   cellIndex: number;
 }
 
-export interface Header {
+interface Header {
   rowIndex: number;
   columns: LocatedColumn[];
 }

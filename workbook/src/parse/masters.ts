@@ -24,7 +24,7 @@ import { readGroups, readStockGroups } from './groups';
 import { readTable } from './readTable';
 import type { Table } from './table';
 
-export interface ParsedMasters {
+interface ParsedMasters {
   masters: Masters;
   warnings: WorkbookIssue[];
 }

@@ -20,7 +20,7 @@ import { readTable } from './readTable';
 import type { Table } from './table';
 import { createEntry, createInventoryLine, createVoucher } from './voucherRows';
 
-export interface ParsedPartition {
+interface ParsedPartition {
   vouchers: Voucher[];
   warnings: WorkbookIssue[];
 }
@@ -100,6 +100,29 @@ function validateLines({
     : { code: 'unbalancedVoucher', difference };
 }
 
+/** Skips `incompleteVoucherIds`, whose unreadable entries are already reported. */
+function checkVouchers(
+  table: Table<VoucherRow>,
+  vouchers: Voucher[],
+  incompleteVoucherIds: string[],
+): void {
+  vouchers.forEach((voucher, rowIndex) => {
+    const field = voucher.number === '' ? 'id' : 'number';
+    const details = validateLines(voucher);
+    if (details && !incompleteVoucherIds.includes(voucher.id)) {
+      table.addError(rowIndex, field, details);
+    }
+    // Tally allows a voucher with no value, so this cannot be an error.
+    if (
+      voucher.entries.length === 0 &&
+      voucher.type !== 'stock' &&
+      !voucher.cancelled
+    ) {
+      table.addWarning(rowIndex, field, { code: 'voucherWithoutEntries' });
+    }
+  });
+}
+
 export function readPartition(
   sheets: WorkbookSheets,
   partitionName: string,
@@ -133,17 +156,11 @@ export function readPartition(
   inventoryTable.checkReferences('itemId', knownIds.itemIds, 'unknownItem');
   attachInventoryLines(inventoryTable, vouchersById);
 
-  const incompleteVoucherIds = entryTable.getInvalidRowIds('voucherId');
-  vouchers.forEach((voucher, rowIndex) => {
-    const details = validateLines(voucher);
-    if (details && !incompleteVoucherIds.includes(voucher.id)) {
-      voucherTable.addError(
-        rowIndex,
-        voucher.number === '' ? 'id' : 'number',
-        details,
-      );
-    }
-  });
+  checkVouchers(
+    voucherTable,
+    vouchers,
+    entryTable.getInvalidRowIds('voucherId'),
+  );
   return vouchers;
 }
 

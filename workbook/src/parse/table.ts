@@ -19,7 +19,7 @@ type TextFieldOf<Row> = FieldOf<Row> &
       : never;
   }[keyof Row];
 
-export interface TableSource {
+interface TableSource {
   title: string;
   cells: SheetRows;
   columns: LocatedColumn[];

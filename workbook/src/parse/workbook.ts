@@ -9,7 +9,7 @@ import { parseManifest } from './manifest';
 import { getKnownIds, parseMasters } from './masters';
 import { readPartition } from './partition';
 
-export interface ParsedWorkbook {
+interface ParsedWorkbook {
   books: Books;
   exportStatus: ExportStatus;
   warnings: WorkbookIssue[];

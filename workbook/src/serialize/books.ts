@@ -94,8 +94,8 @@ export function serializeManifest(
   return writeSheet(MANIFEST_SHEET, manifestRows);
 }
 
-/** Returns the whole workbook, with a partition for each month and a Manifest. */
-export function serializeBooks(
+/** Returns every sheet but the Manifest, whose digests take most of the time of `serializeBooks`. */
+export function serializeBooksWithoutManifest(
   books: Books,
   exportStatus: ExportStatus = {},
 ): WorkbookSheets {
@@ -109,5 +109,14 @@ export function serializeBooks(
       Object.assign(sheets, serializePartition(partitionName, vouchers));
     },
   );
+  return sheets;
+}
+
+/** Returns the whole workbook, with a partition for each month and a Manifest. */
+export function serializeBooks(
+  books: Books,
+  exportStatus?: ExportStatus,
+): WorkbookSheets {
+  const sheets = serializeBooksWithoutManifest(books, exportStatus);
   return { ...sheets, ...serializeManifest(createManifestRows(sheets)) };
 }
