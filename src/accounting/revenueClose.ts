@@ -18,8 +18,18 @@ export function getPeriodClose(period: Period, company: Company): RevenueClose {
   };
 }
 
+const yearStarts = new Map<string, EpochDay>();
+
+/** Cached, because moment takes a quarter of the time of a whole statement page. */
+function getYearStart(date: EpochDay, fyStart: EpochDay): EpochDay {
+  const key = `${date}:${fyStart}`;
+  const yearStart = yearStarts.get(key) ?? getFinancialYear(date, fyStart).from;
+  yearStarts.set(key, yearStart);
+  return yearStart;
+}
+
 /** Closes the financial years before the one that contains `period.from`. */
 export function getYearClose(period: Period, company: Company): RevenueClose {
-  const { from } = getFinancialYear(period.from, company.fyStart);
+  const from = getYearStart(period.from, company.fyStart);
   return getPeriodClose({ from, to: period.to }, company);
 }

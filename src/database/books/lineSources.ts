@@ -1,4 +1,10 @@
-import { sql, type SqlFragment } from '../sqlFragment';
+import { VOUCHER_TYPES } from '@lekhapal/workbook';
+import {
+  isCashOrBankRole,
+  type LedgerRole,
+} from '../../accounting/ledgerRoles';
+import { isInvoiceType } from '../../accounting/voucherTotals';
+import { joinValues, sql, type SqlFragment } from '../sqlFragment';
 import type { LineSource } from './voucherRowQueries';
 
 /** Who reads a statement. A party must not learn the name of another party, a lender or a partner. */
@@ -7,8 +13,12 @@ export type StatementAudience = 'owner' | 'party';
 const IS_IMPERSONAL = sql`(other_ledger.role IN ('cash', 'bank', 'tax')
   OR other_ledger.nature IN ('income', 'expense'))`;
 
-/** Names the ledger of the largest entry on the opposite side, as Tally does. */
-function buildParticulars(
+const MAIN_LEDGER_NAME = sql`(SELECT name FROM ledgers WHERE ledger_key = voucher.main_ledger_key)`;
+
+const IS_INVOICE = sql`voucher.type IN (${joinValues(VOUCHER_TYPES.filter(isInvoiceType))})`;
+
+/** Names the ledger of the largest entry on the opposite side. */
+function buildOppositeLedgerName(
   ledgerKey: SqlFragment,
   audience: StatementAudience,
 ): SqlFragment {
@@ -22,9 +32,25 @@ function buildParticulars(
   )`;
 }
 
+/** The owner sees the voucher's party on every ledger of an invoice, and on every cash or bank row. */
+function buildParticulars(
+  ledgerKey: SqlFragment,
+  role: LedgerRole,
+  audience: StatementAudience,
+): SqlFragment {
+  const oppositeLedgerName = buildOppositeLedgerName(ledgerKey, audience);
+  if (audience === 'party') {
+    return oppositeLedgerName;
+  }
+  return sql`CASE
+    WHEN voucher.main_ledger_key <> ${ledgerKey} AND ${isCashOrBankRole(role) ? sql`1` : IS_INVOICE}
+    THEN ${MAIN_LEDGER_NAME} ELSE ${oppositeLedgerName}
+  END`;
+}
+
 /** Adds the column `amount` to each row. */
 export function createLedgerLineSource(
-  ledgerId: string,
+  { ledgerId, role }: { ledgerId: string; role: LedgerRole },
   audience: StatementAudience,
 ): LineSource {
   const ledgerKey = sql`(SELECT ledger_key FROM ledgers WHERE ledger_id = ${ledgerId})`;
@@ -34,7 +60,7 @@ export function createLedgerLineSource(
     change: sql`line.amount`,
     amount: sql`line.amount`,
     sumColumns: sql`sum(line.amount) AS amount`,
-    resultColumns: sql`page.amount, ${buildParticulars(ledgerKey, audience)} AS particulars`,
+    resultColumns: sql`page.amount, ${buildParticulars(ledgerKey, role, audience)} AS particulars`,
     buildTotalBefore: date => sql`coalesce((
       SELECT debit_total - credit_total FROM ledger_cumulative_totals
       WHERE ledger_key = ${ledgerKey} AND date < ${date} ORDER BY date DESC LIMIT 1
@@ -57,7 +83,7 @@ export function createItemLineSource(itemId: string): LineSource {
       sum((line.direction = 'out') * line.stock_quantity) AS outwardQuantity,
       sum((line.direction = 'out') * line.stock_value) AS outwardValue`,
     resultColumns: sql`inwardQuantity, inwardValue, outwardQuantity, outwardValue,
-      (SELECT name FROM ledgers WHERE ledger_key = voucher.main_ledger_key) AS particulars`,
+      ${MAIN_LEDGER_NAME} AS particulars`,
     buildTotalBefore: date => sql`coalesce((
       SELECT inward_quantity - outward_quantity FROM item_cumulative_totals
       WHERE item_key = ${itemKey} AND date < ${date} ORDER BY date DESC LIMIT 1

@@ -19,11 +19,12 @@ export async function readEarlierResult(
   reader: SqlReader,
   details: Company,
   close: RevenueClose,
+  stockValueAtClose: Paise,
 ): Promise<Paise> {
   return (
     (await selectClosedRevenue(reader, close)) +
     (await selectInitialStockValue(reader, details.inventoryIntegrated)) -
-    (await readStockValue(reader, details, close.startDate - 1))
+    stockValueAtClose
   );
 }
 
@@ -62,7 +63,17 @@ export async function readLedgerBalances(
   );
   const profitAndLoss = ledgers.find(({ role }) => role === 'profitAndLoss');
   if (profitAndLoss) {
-    const earlierResult = await readEarlierResult(reader, details, close);
+    const stockValue = await readStockValue(
+      reader,
+      details,
+      close.startDate - 1,
+    );
+    const earlierResult = await readEarlierResult(
+      reader,
+      details,
+      close,
+      stockValue,
+    );
     profitAndLoss.openingBalance += earlierResult;
     profitAndLoss.closingBalance += earlierResult;
   }

@@ -49,15 +49,12 @@ async function readBalance(
 
 function createRowQuery(
   request: StatementRequest,
-  { openingBalance }: LedgerPeriodBalance,
+  balance: LedgerPeriodBalance,
 ): RunningRowQuery {
   return {
-    source: createLedgerLineSource(
-      request.ledgerId,
-      request.audience ?? 'owner',
-    ),
+    source: createLedgerLineSource(balance, request.audience ?? 'owner'),
     filter: request,
-    openingBalance,
+    openingBalance: balance.openingBalance,
   };
 }
 

@@ -1,14 +1,25 @@
 import type { Paise } from '@lekhapal/workbook';
-import { getPeriodClose } from '../../accounting/revenueClose';
+import {
+  getPeriodClose,
+  type RevenueClose,
+} from '../../accounting/revenueClose';
+import { selectLedgerBalances } from '../../database/books/balanceQueries';
 import {
   type BalanceNode,
   createAmounts,
   type RowTarget,
   sumClosingBalances,
 } from './balanceRows';
-import { selectLedgerBalances } from '../../database/books/balanceQueries';
 import { readEarlierResult } from './ledgerBalances';
 import type { ReportContext } from './reportContext';
+
+async function readResultBefore(
+  context: ReportContext,
+  close: RevenueClose,
+): Promise<Paise> {
+  const stockValue = await context.readStockValue(close.startDate - 1);
+  return readEarlierResult(context.reader, context.details, close, stockValue);
+}
 
 function createPart(
   name: string,
@@ -32,16 +43,12 @@ export async function readProfitAndLossAccountNode(
     { period, close, hasMovement: true },
     { roles: ['profitAndLoss'] },
   );
-  const resultBeforeYear = await readEarlierResult(reader, details, close);
-  const resultBeforePeriod =
-    period.from === close.startDate
-      ? resultBeforeYear
-      : await readEarlierResult(
-          reader,
-          details,
-          getPeriodClose(period, details),
-        );
-  const resultToDate = await readEarlierResult(reader, details, {
+  const resultBeforeYear = await readResultBefore(context, close);
+  const resultBeforePeriod = await readResultBefore(
+    context,
+    getPeriodClose(period, details),
+  );
+  const resultToDate = await readResultBefore(context, {
     startDate: period.to + 1,
     keepsOpeningBalances: false,
   });

@@ -1,4 +1,4 @@
-import type { Company } from '@lekhapal/workbook';
+import type { Company, EpochDay, Paise } from '@lekhapal/workbook';
 import type { i18n as I18n } from 'i18next';
 import type { Period } from '../../accounting/periods';
 import { getPeriodClose, getYearClose } from '../../accounting/revenueClose';
@@ -7,6 +7,7 @@ import { selectCompany } from '../../database/books/companyQueries';
 import type { SqlReader } from '../../platform/sqlite';
 import type { CompanyContext } from '../companyContext';
 import type { ReportBasis, RowFilter } from './balanceRows';
+import { readStockValue } from './stockValue';
 
 export interface ReportRequest {
   period: Period;
@@ -27,6 +28,8 @@ export interface ReportContext extends BalanceQuery, RowFilter {
   i18n: I18n;
   details: Company;
   basis: ReportBasis;
+  /** Reads each date once, because a date in the middle of a year revalues the items. */
+  readStockValue(date: EpochDay): Promise<Paise>;
 }
 
 /** Runs `readReport` on one consistent state of the books. */
@@ -44,6 +47,7 @@ export function runReport<Report>(
   return company.books.read(async reader => {
     const details = await selectCompany(reader);
     const getClose = basis === 'profitAndLoss' ? getPeriodClose : getYearClose;
+    const stockValues = new Map<EpochDay, Paise>();
     return readReport({
       reader,
       i18n: company.account.runtime.i18n,
@@ -54,6 +58,13 @@ export function runReport<Report>(
       hasMovement,
       includesEmptyRows,
       searchText: searchText.trim(),
+      async readStockValue(date) {
+        const value =
+          stockValues.get(date) ??
+          (await readStockValue(reader, details, date));
+        stockValues.set(date, value);
+        return value;
+      },
     });
   });
 }

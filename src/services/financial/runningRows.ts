@@ -24,7 +24,7 @@ export interface RunningRowQuery {
   openingBalance: number;
 }
 
-function hidesRows(filter: VoucherRowFilter): boolean {
+export function hidesRows(filter: VoucherRowFilter): boolean {
   return Boolean(filter.searchText || filter.voucherType);
 }
 

@@ -12,6 +12,19 @@ import {
   getVoucherHeadings,
 } from './tableParts';
 
+function describeTypeFilter(
+  i18n: I18n,
+  { voucherType }: StatementRequest,
+): string[] {
+  return voucherType
+    ? [
+        i18n.t('financial:statement.typeNote', {
+          voucherType: i18n.t(`voucherTypes.${voucherType}`),
+        }),
+      ]
+    : [];
+}
+
 export function buildStatementTable(
   i18n: I18n,
   request: StatementRequest,
@@ -36,7 +49,10 @@ export function buildStatementTable(
   }));
   return {
     title: i18n.t('financial:statement.title'),
-    subtitles: createSubtitles(i18n, request, balance.name),
+    subtitles: [
+      ...createSubtitles(i18n, request, balance.name),
+      ...describeTypeFilter(i18n, request),
+    ],
     columns: createColumns(getVoucherHeadings(i18n), [
       i18n.t('columns.debit'),
       i18n.t('columns.credit'),

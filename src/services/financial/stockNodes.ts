@@ -13,7 +13,6 @@ import {
 } from './groupHierarchy';
 import { type LedgerScope, readGroupNodes } from './groupNodes';
 import type { ReportContext } from './reportContext';
-import { readStockValue } from './stockValue';
 
 /** Returns the report whose closing value on `period.to` is the stock value. */
 async function readStockTarget(
@@ -54,9 +53,9 @@ function createStockAmounts(
 export async function readOpeningStockNode(
   context: ReportContext,
 ): Promise<BalanceNode> {
-  const { reader, i18n, details, close, hasMovement } = context;
+  const { i18n, details, close, hasMovement } = context;
   const date = close.startDate - 1;
-  const value = await readStockValue(reader, details, date);
+  const value = await context.readStockValue(date);
   const { from } = getFinancialYear(date, details.fyStart);
   return {
     name: i18n.t('financial:openingStock'),
@@ -71,15 +70,12 @@ export async function readOpeningStockNode(
 export async function readClosingStockNode(
   context: ReportContext,
 ): Promise<BalanceNode> {
-  const { reader, i18n, details, period, hasMovement } = context;
-  const value = await readStockValue(reader, details, period.to);
+  const { i18n, period, hasMovement } = context;
+  const value = await context.readStockValue(period.to);
   return {
     name: i18n.t('financial:closingStock'),
     amounts: hasMovement
-      ? createStockAmounts(
-          await readStockValue(reader, details, period.from - 1),
-          value,
-        )
+      ? createStockAmounts(await context.readStockValue(period.from - 1), value)
       : createAmounts(value),
     target: await readStockTarget(context, period),
     children: [],

@@ -13,19 +13,24 @@ import { readItemBalances, readStockGroupTotals } from './itemBalances';
 export interface StockSummaryRequest extends ReportRequest {
   /** Without it, the summary starts at the top level. */
   groupName?: string;
+  /** Lists every level with its items, for a document, in which nothing can be opened. */
+  isExpanded?: boolean;
 }
 
 /** Includes the items of all subgroups. */
-export interface StockGroupBalance {
+interface StockGroupBalance {
   name: string;
   itemCount: number;
   closingValue: Paise;
 }
 
+export type StockSummaryRow = (StockGroupBalance | ItemBalance) & {
+  depth: number;
+};
+
 export interface StockSummary {
   request: StockSummaryRequest;
-  groups: StockGroupBalance[];
-  items: ItemBalance[];
+  rows: StockSummaryRow[];
   closingValue: Paise;
 }
 
@@ -36,16 +41,18 @@ interface StockGroupNode extends StockGroupBalance {
 /** Stands for the top level. No stock group has an empty name. */
 const ROOT_NAME = '';
 
-async function readSubgroupNames(
-  reader: SqlReader,
-): Promise<Map<string, string[]>> {
-  const subgroupNames = new Map<string, string[]>();
-  for (const { name, parentName } of await selectStockGroups(reader)) {
-    const siblingNames = subgroupNames.get(parentName ?? ROOT_NAME) ?? [];
-    siblingNames.push(name);
-    subgroupNames.set(parentName ?? ROOT_NAME, siblingNames);
+function groupByParent<Child>(
+  children: Child[],
+  getParentName: (child: Child) => string | null,
+): Map<string, Child[]> {
+  const childrenByParent = new Map<string, Child[]>();
+  for (const child of children) {
+    const parentName = getParentName(child) ?? ROOT_NAME;
+    const siblings = childrenByParent.get(parentName) ?? [];
+    siblings.push(child);
+    childrenByParent.set(parentName, siblings);
   }
-  return subgroupNames;
+  return childrenByParent;
 }
 
 /** Leaves out the subgroups that have no items. */
@@ -53,18 +60,20 @@ async function readGroupTree(
   reader: SqlReader,
   { period, groupName = ROOT_NAME }: StockSummaryRequest,
 ): Promise<StockGroupNode> {
-  const totals = await readStockGroupTotals(reader, period.to);
-  const totalsByName = new Map(
-    totals.map(total => [total.groupName ?? ROOT_NAME, total]),
+  const totalsByGroup = groupByParent(
+    await readStockGroupTotals(reader, period.to),
+    total => total.groupName,
   );
-  const subgroupNames = await readSubgroupNames(reader);
+  const groupsByParent = groupByParent(
+    await selectStockGroups(reader),
+    group => group.parentName,
+  );
 
   function createNode(name: string): StockGroupNode {
-    const subgroups = (subgroupNames.get(name) ?? []).map(createNode);
-    const parts = [
-      totalsByName.get(name) ?? { itemCount: 0, closingValue: 0 },
-      ...subgroups,
-    ];
+    const subgroups = (groupsByParent.get(name) ?? []).map(group =>
+      createNode(group.name),
+    );
+    const parts = [...(totalsByGroup.get(name) ?? []), ...subgroups];
     return {
       name,
       itemCount: sumBy(parts, part => part.itemCount),
@@ -76,6 +85,40 @@ async function readGroupTree(
   return createNode(groupName);
 }
 
+function createGroupRow(
+  { name, itemCount, closingValue }: StockGroupNode,
+  depth: number,
+): StockSummaryRow {
+  return { name, itemCount, closingValue, depth };
+}
+
+async function readTreeRows(
+  reader: SqlReader,
+  root: StockGroupNode,
+  { period, groupName, isExpanded }: StockSummaryRequest,
+): Promise<StockSummaryRow[]> {
+  const items = await readItemBalances(
+    reader,
+    period.to,
+    isExpanded ? {} : { groupName: groupName ?? null },
+  );
+  const itemsByGroup = groupByParent(items, item => item.groupName);
+
+  function listRows(node: StockGroupNode, depth: number): StockSummaryRow[] {
+    const groupRows = node.subgroups.flatMap(subgroup => [
+      createGroupRow(subgroup, depth),
+      ...(isExpanded || depth === 0 ? listRows(subgroup, depth + 1) : []),
+    ]);
+    const itemRows = (itemsByGroup.get(node.name) ?? []).map(item => ({
+      ...item,
+      depth,
+    }));
+    return groupRows.concat(itemRows);
+  }
+
+  return listRows(root, 0);
+}
+
 function listDescendants(node: StockGroupNode): StockGroupNode[] {
   return node.subgroups.flatMap(subgroup => [
     subgroup,
@@ -83,33 +126,41 @@ function listDescendants(node: StockGroupNode): StockGroupNode[] {
   ]);
 }
 
+async function readMatchingRows(
+  reader: SqlReader,
+  root: StockGroupNode,
+  { period, searchText = '' }: StockSummaryRequest,
+): Promise<StockSummaryRow[]> {
+  const descendants = listDescendants(root);
+  const groupNames = new Set([root, ...descendants].map(node => node.name));
+  const items = await readItemBalances(reader, period.to, { searchText });
+  return [
+    ...filterByText(descendants, searchText, node => node.name).map(node =>
+      createGroupRow(node, 0),
+    ),
+    ...items
+      .filter(item => groupNames.has(item.groupName ?? ROOT_NAME))
+      .map(item => ({ ...item, depth: 0 })),
+  ];
+}
+
 /**
- * Lists the subgroups and then the items of one stock group, each by name, with their stock at the
- * end of the period. A search lists the matches at every level below that group instead.
+ * Lists two levels of subgroups and then the items of one stock group, each by name, with their
+ * stock at the end of the period. A search lists the matches at every level below that group instead.
  */
 export function getStockSummary(
   company: CompanyContext,
   request: StockSummaryRequest,
 ): Promise<StockSummary> {
-  const { period, groupName = null } = request;
-  const searchText = request.searchText?.trim() ?? '';
   return company.books.read(async reader => {
     const root = await readGroupTree(reader, request);
-    const { closingValue } = root;
-    if (searchText === '') {
-      const items = await readItemBalances(reader, period.to, { groupName });
-      return { request, groups: root.subgroups, items, closingValue };
-    }
-    const descendants = listDescendants(root);
-    const groupNames = new Set([root, ...descendants].map(node => node.name));
-    const matches = await readItemBalances(reader, period.to, { searchText });
+    const readRows = request.searchText?.trim()
+      ? readMatchingRows
+      : readTreeRows;
     return {
       request,
-      groups: filterByText(descendants, searchText, node => node.name),
-      items: matches.filter(item =>
-        groupNames.has(item.groupName ?? ROOT_NAME),
-      ),
-      closingValue,
+      rows: await readRows(reader, root, request),
+      closingValue: root.closingValue,
     };
   });
 }

@@ -23,7 +23,7 @@ function createQuantityCell(value: Quantity, unit: string | null): ReportCell {
 
 export function buildStockSummaryTable(
   i18n: I18n,
-  { request, groups, items, closingValue }: StockSummary,
+  { request, rows, closingValue }: StockSummary,
 ): ReportTable {
   return {
     title: i18n.t('stock:summary.title'),
@@ -32,19 +32,17 @@ export function buildStockSummaryTable(
       [i18n.t('columns.particulars')],
       [i18n.t('stock:quantity'), i18n.t('stock:closingValue')],
     ),
-    rows: [
-      ...groups.map(group => ({
-        cells: [group.name, null, createAmountCell(group.closingValue)],
-        isEmphasized: true,
-      })),
-      ...items.map(item => ({
-        cells: [
-          item.name,
-          createQuantityCell(item.closingQuantity, item.unit),
-          createAmountCell(item.closingValue),
-        ],
-      })),
-    ],
+    rows: rows.map(row => ({
+      cells: [
+        row.name,
+        'itemId' in row
+          ? createQuantityCell(row.closingQuantity, row.unit)
+          : null,
+        createAmountCell(row.closingValue),
+      ],
+      depth: row.depth,
+      isEmphasized: 'itemCount' in row,
+    })),
     totalRows: [
       {
         cells: [
