@@ -38,9 +38,8 @@ const RECEIPT_INCREMENT = 100_00;
 function generateWorkbook(
   { ownerId, name, seed }: TestFirm,
   lastDate: EpochDay,
-  yearCount: number,
 ): TestWorkbook {
-  const books = generateBooks({ seed, today: lastDate, yearCount });
+  const books = generateBooks({ seed, today: lastDate });
   const company = { ...books.company, companyId: `test-firm-${seed}`, name };
   return {
     // A stable id keeps a downloaded company valid when the dev servers restart.
@@ -58,16 +57,16 @@ function serializeExport(books: Books): WorkbookSheets {
   });
 }
 
-/** The years of the split firm are generated separately, so balances do not carry from one to the next. */
+/** The workbooks of the split firm are generated separately, so balances do not carry from one to the next. */
 export function createTestWorkbooks(
   files: FileStore,
   today: EpochDay,
 ): TestWorkbook[] {
-  const currentYear = generateWorkbook(SPLIT_FIRM, today, 1);
+  const newestWorkbook = generateWorkbook(SPLIT_FIRM, today);
   const workbooks = [
-    currentYear,
-    generateWorkbook(SPLIT_FIRM, currentYear.books.company.fyStart - 1, 1),
-    ...OTHER_FIRMS.map(firm => generateWorkbook(firm, today, 2)),
+    newestWorkbook,
+    generateWorkbook(SPLIT_FIRM, newestWorkbook.books.company.fyStart - 1),
+    ...OTHER_FIRMS.map(firm => generateWorkbook(firm, today)),
   ];
   for (const { fileId, ownerId, books } of workbooks) {
     const { name, fyStart } = books.company;

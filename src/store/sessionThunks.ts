@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { AccountContext } from '../services/accountContext';
 import { deleteAccountData } from '../services/companies/deleteAccountData';
 import { getLastCompany } from '../services/companies/lastCompany';
@@ -19,6 +20,9 @@ import { companySelected } from './slices/companySlice';
 import { sessionEnded, sessionStarted } from './slices/sessionSlice';
 import type { AppThunk } from './store';
 
+/** Makes a sign-in wait for the deletion of a sign-out, which itself waits for running syncs. */
+const deletionMutex = new Mutex();
+
 /** Puts the stored session, and the company that its account opened last, into the store. */
 function loadStoredSession(): AppThunk {
   return async (dispatch, _getState, runtime) => {
@@ -28,8 +32,11 @@ function loadStoredSession(): AppThunk {
       dispatch(sessionEnded({ isExpired: session.status === 'expired' }));
       return;
     }
-    const company = await getLastCompany(runtime.getAccount(accountId));
-    if (company !== null) {
+    // With an unreadable account database, Account must stay reachable to delete it.
+    const company = await getLastCompany(runtime.getAccount(accountId)).catch(
+      error => logError('Last company restore', error),
+    );
+    if (company) {
       dispatch(companySelected(company));
     }
     dispatch(sessionStarted(accountId));
@@ -51,6 +58,7 @@ export function restoreSession(): AppThunk {
 
 export function signInWithGoogle(): AppThunk<SignInOutcome> {
   return async (dispatch, _getState, runtime) => {
+    await deletionMutex.waitForUnlock();
     const outcome = await signIn(runtime);
     if (outcome === 'signedIn') {
       await dispatch(loadStoredSession());
@@ -87,7 +95,7 @@ export function signOut(
     // The screens close first, so that none opens a database again during the deletion.
     dispatch(sessionEnded());
     if (localData === 'delete') {
-      await deleteAccountData(account);
+      await deletionMutex.runExclusive(() => deleteAccountData(account));
     }
   };
 }

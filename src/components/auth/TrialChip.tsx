@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLicenceStatus } from '../../hooks/auth/useLicenceStatus';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { Chip } from '../common/Chip';
+import { BadgeButton } from '../common/BadgeButton';
 import { getLicenceTone } from './licenceTone';
 
 /** Opens Account. Hidden in the demo, and for a paid licence until it is about to end. */
@@ -15,7 +15,7 @@ export function TrialChip(): ReactElement | null {
     return null;
   }
   return (
-    <Chip
+    <BadgeButton
       icon={Hourglass}
       tone={getLicenceTone(status)}
       label={t(`licence.summaries.${status.state}`, {

@@ -35,12 +35,6 @@ function classifyFailure(error: unknown): SignInFailure {
 }
 
 /** Signs in to Google, exchanges the ID token for a session and stores it with the licence. */
-export async function signIn(runtime: AppRuntime): Promise<SignInOutcome> {
-  const outcome = await openSession(runtime).catch(classifyFailure);
-  if (outcome !== 'signedIn' && outcome !== 'cancelled') {
-    // Google shows its account chooser again only after a sign-out. The user is told
-    // about `outcome`, so a second failure here adds nothing.
-    await runtime.dependencies.signIn.signOut().catch(() => {});
-  }
-  return outcome;
+export function signIn(runtime: AppRuntime): Promise<SignInOutcome> {
+  return openSession(runtime).catch(classifyFailure);
 }
