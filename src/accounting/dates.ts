@@ -1,7 +1,11 @@
-import { type EpochDay, MILLISECONDS_PER_DAY } from '@lekhapal/workbook';
+import {
+  type EpochDay,
+  formatIsoDate,
+  MILLISECONDS_PER_DAY,
+} from '@lekhapal/workbook';
 import moment from 'moment';
 
-export { formatIsoDate, MILLISECONDS_PER_DAY } from '@lekhapal/workbook';
+export { formatIsoDate, MILLISECONDS_PER_DAY };
 
 const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 

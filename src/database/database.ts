@@ -22,6 +22,8 @@ export interface Database {
   ): Promise<Result>;
   /** Closes the file after the pending operations. The next operation opens it again. */
   close(): Promise<void>;
+  /** Closes and deletes the file, with no operation in between. */
+  deleteFile(): Promise<void>;
 }
 
 export interface DatabaseOptions {
@@ -61,6 +63,11 @@ export function createDatabase(options: DatabaseOptions): Database {
     });
   }
 
+  async function closeConnection(): Promise<void> {
+    await connection?.close();
+    connection = null;
+  }
+
   return {
     read: runExclusive,
     async write(operation) {
@@ -70,10 +77,11 @@ export function createDatabase(options: DatabaseOptions): Database {
       options.onCommit?.();
       return result;
     },
-    close: () =>
+    close: () => mutex.runExclusive(closeConnection),
+    deleteFile: () =>
       mutex.runExclusive(async () => {
-        await connection?.close();
-        connection = null;
+        await closeConnection();
+        await options.sqlite.deleteDatabase(await options.getFileName());
       }),
   };
 }

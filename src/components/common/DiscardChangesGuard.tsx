@@ -3,9 +3,8 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 
 /** Asks for confirmation before the screen closes while `hasChanges` is true. */
 export function DiscardChangesGuard({
@@ -13,7 +12,6 @@ export function DiscardChangesGuard({
 }: {
   hasChanges: boolean;
 }): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -22,11 +20,7 @@ export function DiscardChangesGuard({
 
   return (
     blockedAction && (
-      <ConfirmDialog
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        closeLabel={t('discard.keepEditing')}
+      <DiscardChangesDialog
         onConfirm={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />

@@ -7,7 +7,7 @@ interface OptionChipProps<Value> {
   title: string;
   options: readonly SheetOption<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   icon?: LucideIcon;
 }
 

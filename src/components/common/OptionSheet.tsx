@@ -32,6 +32,7 @@ interface OptionSheetProps<Value> {
   };
   /** Replaces "No matches", for example while the options load. */
   emptyState?: ReactElement;
+  onEndReached?(): void;
 }
 
 export function OptionSheet<Value>({
@@ -42,6 +43,7 @@ export function OptionSheet<Value>({
   onClose,
   search,
   emptyState = <NoMatches />,
+  onEndReached,
 }: OptionSheetProps<Value>): ReactElement {
   const colors = useColors();
 
@@ -82,6 +84,7 @@ export function OptionSheet<Value>({
         renderItem={({ item }) => renderOption(item)}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={emptyState}
+        onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"
       />
     </BottomSheet>

@@ -4,6 +4,7 @@ import { createStyleHook, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Divider } from './Divider';
+import { HiddenWhileTyping } from './HiddenWhileTyping';
 import { SyncRefreshControl } from './SyncRefreshControl';
 
 interface ReportListProps<Row> {
@@ -59,7 +60,9 @@ export function ReportList<Row>({
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.rows}
       />
-      {totals ? <View style={styles.totals}>{totals}</View> : null}
+      {totals ? (
+        <HiddenWhileTyping style={styles.totals}>{totals}</HiddenWhileTyping>
+      ) : null}
     </Card>
   );
 }

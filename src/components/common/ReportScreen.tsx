@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCompanyOverview } from '../../hooks/useCompanyOverview';
 import { ChipRow } from './ChipRow';
 import type { HeaderProps } from './Header';
+import { HiddenWhileTyping } from './HiddenWhileTyping';
 import { IconButton } from './IconButton';
 import { Screen } from './Screen';
 import { SearchField } from './SearchField';
@@ -62,8 +63,10 @@ export function ReportScreen({
               onChangeText={onChangeSearchText}
             />
           )}
-          {tabs}
-          {filters ? <ChipRow>{filters}</ChipRow> : null}
+          <HiddenWhileTyping>
+            {tabs}
+            {filters ? <ChipRow>{filters}</ChipRow> : null}
+          </HiddenWhileTyping>
         </>
       }
     />

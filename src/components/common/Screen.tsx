@@ -36,7 +36,7 @@ const useStyles = createStyleHook(colors => ({
   toolbar: {
     gap: spacing.tiny,
     paddingHorizontal: spacing.medium,
-    paddingBottom: spacing.small,
+    paddingBottom: spacing.tiny,
   },
   content: {
     flex: 1,

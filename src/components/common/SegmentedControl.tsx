@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SegmentedControl<Value extends string | number>({

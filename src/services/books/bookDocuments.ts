@@ -1,0 +1,143 @@
+import { formatBalance } from '../../accounting/money';
+import { formatPeriod, type Period } from '../../accounting/periods';
+import { buildFileName } from '../../documents/fileName';
+import type { ReportTable } from '../../documents/reportTable';
+import type { CompanyContext } from '../companyContext';
+import { getDocumentContext } from '../documents/documentContext';
+import { assertPdfRowCount } from '../documents/documentError';
+import {
+  formatAmountLine,
+  formatBold,
+  formatMessage,
+  formatMessageList,
+  type MessageParagraph,
+} from '../documents/messageText';
+import type { PreparedDocument } from '../documents/preparedDocument';
+import {
+  prepareReportDocument,
+  renderReportHtml,
+} from '../documents/reportDocument';
+import {
+  buildCashBankTable,
+  getDayBookTable,
+  getRegisterTable,
+} from './bookTables';
+import { getCashBankBook } from './cashBankBook';
+import {
+  getRegister,
+  REGISTER_NOTE_TYPES,
+  type RegisterKind,
+} from './register';
+import { addVoucherSums, getMonthlyVoucherSums } from './voucherList';
+
+interface VoucherListDocument {
+  title: string;
+  period: Period;
+  voucherCount: number;
+  summary: MessageParagraph;
+  getTable(): Promise<ReportTable>;
+}
+
+/** The message needs only totals, so the vouchers are read when the HTML is rendered. */
+async function prepareVoucherList(
+  company: CompanyContext,
+  { title, period, voucherCount, summary, getTable }: VoucherListDocument,
+): Promise<PreparedDocument> {
+  const context = await getDocumentContext(company);
+  const headings = [title, formatPeriod(period)];
+  return {
+    fileName: buildFileName(headings, 'pdf'),
+    message: formatMessage(context, [
+      headings,
+      [
+        context.i18n.t('books:voucherCount', { count: voucherCount }),
+        ...summary,
+      ],
+    ]),
+    isEmpty: voucherCount === 0,
+    async renderHtml() {
+      assertPdfRowCount(context.i18n, voucherCount);
+      return renderReportHtml(context, await getTable());
+    },
+  };
+}
+
+export async function buildDayBookDocument(
+  company: CompanyContext,
+  period: Period,
+): Promise<PreparedDocument> {
+  const { i18n } = company.account.runtime;
+  const rows = await getMonthlyVoucherSums(company, { period });
+  const voucherTypes = Array.from(new Set(rows.map(row => row.voucherType)));
+  return prepareVoucherList(company, {
+    title: i18n.t('books:dayBook.title'),
+    period,
+    voucherCount: addVoucherSums(rows).voucherCount,
+    summary: voucherTypes.map(type =>
+      formatAmountLine(
+        i18n.t(`voucherTypes.${type}`),
+        addVoucherSums(rows.filter(row => row.voucherType === type))
+          .totalAmount,
+      ),
+    ),
+    getTable: () => getDayBookTable(company, { period }),
+  });
+}
+
+export async function buildRegisterDocument(
+  company: CompanyContext,
+  kind: RegisterKind,
+  period: Period,
+): Promise<PreparedDocument> {
+  const { i18n } = company.account.runtime;
+  const { invoices, notes, netTotal } = await getRegister(company, {
+    kind,
+    period,
+  });
+  return prepareVoucherList(company, {
+    title: i18n.t(`books:register.title.${kind}`),
+    period,
+    voucherCount: netTotal.voucherCount,
+    summary: [
+      formatAmountLine(
+        i18n.t(`voucherTypes.${kind}`),
+        invoices.total.totalAmount,
+      ),
+      formatAmountLine(
+        i18n.t(`voucherTypes.${REGISTER_NOTE_TYPES[kind]}`),
+        notes.total.totalAmount,
+      ),
+      formatBold(
+        formatAmountLine(
+          i18n.t('books:register.netTotal'),
+          netTotal.totalAmount,
+        ),
+      ),
+    ],
+    getTable: () => getRegisterTable(company, { kind, period }),
+  });
+}
+
+export async function buildCashBankDocument(
+  company: CompanyContext,
+  period: Period,
+): Promise<PreparedDocument> {
+  const context = await getDocumentContext(company);
+  const book = await getCashBankBook(company, { period });
+  return prepareReportDocument(
+    context,
+    buildCashBankTable(context.i18n, { period }, book),
+    [
+      formatMessageList(
+        context,
+        book.accounts,
+        account => `${account.name}: ${formatBalance(account.closingBalance)}`,
+      ),
+      [
+        formatBold(
+          `${context.i18n.t('columns.total')}: ${formatBalance(book.total.closingBalance)}`,
+        ),
+      ],
+    ],
+  );
+}

@@ -1,0 +1,65 @@
+import { parseIsoDate } from '../../accounting/dates';
+import { getMonth, type Period } from '../../accounting/periods';
+import type {
+  VoucherFilter,
+  VoucherSums,
+} from '../../database/books/voucherListQueries';
+import type { CompanyContext } from '../companyContext';
+import { addVoucherSums, getMonthlyVoucherSums } from './voucherList';
+
+/** The type of the notes that reduce each register. */
+export const REGISTER_NOTE_TYPES = {
+  sales: 'creditNote',
+  purchase: 'debitNote',
+} as const;
+
+export type RegisterKind = keyof typeof REGISTER_NOTE_TYPES;
+
+export interface RegisterRequest extends Omit<VoucherFilter, 'voucherType'> {
+  kind: RegisterKind;
+}
+
+export interface RegisterMonth extends VoucherSums {
+  /** The part of the month that is inside the register's period. */
+  period: Period;
+}
+
+export interface RegisterSection {
+  /** The months that have vouchers, oldest first. */
+  months: RegisterMonth[];
+  total: VoucherSums;
+}
+
+export interface Register {
+  invoices: RegisterSection;
+  notes: RegisterSection;
+  /** Invoices less notes. */
+  netTotal: VoucherSums;
+}
+
+function getMonthWithin(isoMonthStart: string, period: Period): Period {
+  const month = getMonth(parseIsoDate(isoMonthStart));
+  return {
+    from: Math.max(month.from, period.from),
+    to: Math.min(month.to, period.to),
+  };
+}
+
+export async function getRegister(
+  company: CompanyContext,
+  { kind, ...filter }: RegisterRequest,
+): Promise<Register> {
+  const noteType = REGISTER_NOTE_TYPES[kind];
+  const rows = await getMonthlyVoucherSums(company, filter, [kind, noteType]);
+  const [invoices, notes] = [kind, noteType].map(voucherType => {
+    const sectionRows = rows.filter(row => row.voucherType === voucherType);
+    return {
+      months: sectionRows.map(row => ({
+        ...row,
+        period: getMonthWithin(row.isoMonthStart, filter.period),
+      })),
+      total: addVoucherSums(sectionRows),
+    };
+  });
+  return { invoices, notes, netTotal: addVoucherSums(rows, noteType) };
+}
