@@ -2,11 +2,23 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import type { AppProps } from './AppProviders';
 import type { AppDependencies } from './platform/dependencies';
-import { createRuntime } from './services/runtime';
+import { refreshLicenceInBackground } from './services/licence/refreshLicence';
+import { type AppRuntime, createRuntime } from './services/runtime';
+import { restoreLanguage } from './services/settings/language';
+import { runBackgroundSync } from './services/sync/backgroundSync';
 import { createAppStore } from './store/store';
 
 /** The component that `MainActivity` renders. */
 export const MAIN_COMPONENT_NAME = 'Lekhapal';
+
+/** Also refreshes the licence, so that a payment enables the bot again while the app is closed. */
+async function runSyncTask(runtime: AppRuntime): Promise<void> {
+  await restoreLanguage(runtime);
+  await Promise.all([
+    runBackgroundSync(runtime),
+    refreshLicenceInBackground(runtime),
+  ]);
+}
 
 /** Registers the root components and the headless tasks, which all share one runtime. */
 export function registerApp(dependencies: AppDependencies): AppProps {
@@ -15,5 +27,6 @@ export function registerApp(dependencies: AppDependencies): AppProps {
   AppRegistry.registerComponent(MAIN_COMPONENT_NAME, () => () => (
     <App {...appProps} />
   ));
+  dependencies.backgroundTasks.registerSyncTask(() => runSyncTask(runtime));
   return appProps;
 }

@@ -4,11 +4,10 @@ import { createDemoWorkbook } from '../../src/demo/createDemoWorkbook';
 import type { AppDependencies } from '../../src/platform/dependencies';
 import type { Messaging } from '../../src/platform/messaging';
 import type { Notifications } from '../../src/platform/notifications';
-import { createAuthApi } from '../../src/api/authApi';
 import { createFakeBackgroundTasks } from '../../test/fakes/backgroundTasks';
 import { createFakeBotDependencies } from '../../test/fakes/botDependencies';
 import { createFakeNotifications } from '../../test/fakes/notifications';
-import { createFakeSignIn } from '../../test/fakes/signIn';
+import { createDevServices } from '../signIn/devServices';
 import { browserDocumentOutput } from './browserDocumentOutput';
 import { browserSqlite } from './browserSqlite';
 import { browserKeyValueStorage, browserSecretStorage } from './browserStorage';
@@ -42,12 +41,11 @@ function createLoggingNotifications(): Notifications {
 export function createBrowserDependencies(): AppDependencies {
   return {
     ...browserDocumentOutput,
+    ...createDevServices(browserKeyValueStorage),
     ...createFakeBotDependencies(),
     sqlite: browserSqlite,
     keyValueStorage: browserKeyValueStorage,
     secretStorage: browserSecretStorage,
-    signIn: createFakeSignIn(),
-    authApi: createAuthApi('offline://x'),
     messaging: loggingMessaging,
     notifications: createLoggingNotifications(),
     backgroundTasks: createFakeBackgroundTasks(),
@@ -59,11 +57,6 @@ export function createBrowserDependencies(): AppDependencies {
       getLanguageCodes: () => navigator.languages.map(tag => tag.split('-')[0]),
     },
     clock: { getTimestamp: Date.now },
-    serviceUrls: {
-      drive: 'offline://x',
-      sheets: 'offline://x',
-      supportChat: 'https://support.example/chat',
-    },
     views: browserViews,
     async loadDemoWorkbook(today) {
       const response = await axios.get<WorkbookSheets | null>(WORKBOOK_PATH);

@@ -1,0 +1,67 @@
+import { type ChildProcess, fork } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { InvalidArgumentError, program } from 'commander';
+import { startPreview } from './preview/startPreview';
+import { startDevServers } from './servers/startDevServers';
+
+const PREVIEW_PORT = 5173;
+
+function parseExistingPath(filePath: string): string {
+  if (!existsSync(filePath)) {
+    throw new InvalidArgumentError('The file does not exist.');
+  }
+  return path.resolve(filePath);
+}
+
+/** Resolves once Metro listens or has exited: the preview works without it. */
+function waitForMetro(metro: ChildProcess): Promise<unknown> {
+  return new Promise(resolve => {
+    metro.once('exit', resolve);
+    metro.stdout?.on(
+      'data',
+      (output: Buffer) =>
+        output.includes('Dev server ready') && resolve(undefined),
+    );
+  });
+}
+
+async function startMetro(): Promise<void> {
+  const cliPath = path.join(
+    require.resolve('react-native/package.json'),
+    '../cli.js',
+  );
+  const metro = fork(cliPath, ['start', '--no-interactive'], {
+    execArgv: [],
+    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+  });
+  metro.stdout?.pipe(process.stdout);
+  process.once('exit', () => metro.kill());
+  await waitForMetro(metro);
+}
+
+async function startDevelopment({
+  workbook,
+}: {
+  workbook?: string;
+}): Promise<void> {
+  const [preview] = await Promise.all([
+    startPreview({ port: PREVIEW_PORT, workbookPath: workbook }),
+    startDevServers(),
+    startMetro(),
+  ]);
+  console.log(`\nLekhapal is ready. Open ${preview.resolvedUrls?.local[0]}`);
+}
+
+program
+  .name('npm run dev --')
+  .description(
+    'Starts Metro, the licence server, the fake Google server and the browser preview.',
+  )
+  .option(
+    '--workbook <file>',
+    'a workbook JSON file that Try demo opens in the preview',
+    parseExistingPath,
+  )
+  .action(startDevelopment)
+  .parseAsync();
