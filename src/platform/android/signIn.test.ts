@@ -59,6 +59,25 @@ it('returns no access token when Google requires a sign-in', async () => {
   expect(await provider.getAccessToken()).toBeNull();
 });
 
+it.each([
+  'Cannot attempt recovery auth because app is not in foreground. NeedPermission',
+  'Failed authentication recovery attempt, probably user-rejected.',
+])('returns no access token after a revoked consent: %s', async message => {
+  const provider = createProvider({
+    getTokens: () => Promise.reject(new Error(message)),
+  });
+
+  expect(await provider.getAccessToken()).toBeNull();
+});
+
+it('rejects a token request while offline', async () => {
+  const provider = createProvider({
+    getTokens: () => Promise.reject(new Error('NetworkError')),
+  });
+
+  await expect(provider.getAccessToken()).rejects.toThrow('NetworkError');
+});
+
 it('serialises concurrent token requests', async () => {
   let pendingCount = 0;
   const provider = createProvider({

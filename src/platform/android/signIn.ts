@@ -8,6 +8,10 @@ import {
 
 type GoogleClient = typeof GoogleSignin;
 
+/** `getTokens` rejects with the same code for a revoked consent and for a network failure. */
+const REVOKED_CONSENT_MESSAGE =
+  /Cannot attempt recovery auth|Failed authentication recovery/;
+
 async function signIn(google: GoogleClient): Promise<SignInResult> {
   await google.hasPlayServices();
   // While an account is signed in, Google skips the chooser and returns its stored ID token.
@@ -33,8 +37,15 @@ async function getAccessToken(google: GoogleClient): Promise<string | null> {
   if (response.type === 'noSavedCredentialFound') {
     return null;
   }
-  const { accessToken } = await google.getTokens();
-  return accessToken;
+  try {
+    const { accessToken } = await google.getTokens();
+    return accessToken;
+  } catch (error) {
+    if (REVOKED_CONSENT_MESSAGE.test((error as Error).message)) {
+      return null;
+    }
+    throw error;
+  }
 }
 
 export function createGoogleSignIn(
