@@ -14,10 +14,12 @@ export interface DatePickerProps {
 
 export interface BarGroup {
   label: string;
+  /** A negative value draws no bar. */
   bars: { value: number; color: string }[];
 }
 
 export interface BarChartProps {
+  /** The labels of up to eight groups fit on a 360 dp screen. */
   groups: BarGroup[];
   /** Includes the value labels. */
   width: number;

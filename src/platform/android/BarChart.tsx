@@ -20,7 +20,7 @@ function buildBars(
 ): barDataItem[] {
   return groups.flatMap(({ label, bars }, groupIndex) =>
     bars.map(({ value, color }, barIndex) => ({
-      value,
+      value: Math.max(value, 0),
       frontColor: color,
       barWidth: (barsWidth - BAR_GAP * (bars.length - 1)) / bars.length,
       spacing: barIndex === bars.length - 1 ? groupGap : BAR_GAP,
@@ -36,14 +36,15 @@ export function BarChart(props: BarChartProps): ReactElement {
   const plotWidth = width - Y_AXIS_LABEL_WIDTH;
   const groupWidth = plotWidth / Math.max(groups.length, 1);
   const groupGap = groupWidth * GROUP_GAP_RATIO;
+  const bars = buildBars(props, groupWidth - groupGap, groupGap);
   const labelStyle = { color: labelColor, fontSize: LABEL_FONT_SIZE };
 
   return (
     <GiftedBarChart
-      data={buildBars(props, groupWidth - groupGap, groupGap)}
+      data={bars}
       width={plotWidth}
       height={height}
-      initialSpacing={groupGap / 2}
+      initialSpacing={0}
       endSpacing={0}
       disableScroll
       barBorderTopLeftRadius={3}
@@ -53,6 +54,7 @@ export function BarChart(props: BarChartProps): ReactElement {
       rulesColor={gridColor}
       xAxisColor={gridColor}
       xAxisLabelTextStyle={labelStyle}
+      hideYAxisText={bars.every(bar => bar.value === 0)}
       yAxisThickness={0}
       yAxisLabelWidth={Y_AXIS_LABEL_WIDTH}
       yAxisTextStyle={labelStyle}
