@@ -29,7 +29,7 @@ export const REQUIRED_KINDS: readonly SheetKind[] = [
   'Entries',
 ];
 
-export interface SheetIdentity {
+interface SheetIdentity {
   kind: SheetKind;
   /** The title's suffix, such as `2026-04`, or '' if it has none. */
   partitionName: string;
