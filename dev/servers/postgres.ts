@@ -7,14 +7,12 @@ const POSTGRES_URL =
   process.env.DATABASE_URL ??
   'postgres://lekhapal:lekhapal@localhost:5432/postgres';
 
-export class PostgresUnavailableError extends Error {
-  constructor(cause: NodeJS.ErrnoException) {
-    super(
-      `Cannot connect to PostgreSQL (${cause.message || cause.code}). Set DATABASE_URL, or ` +
-        'start a local server and create the default role with the password "lekhapal":\n' +
-        '  sudo -u postgres createuser --createdb --pwprompt lekhapal',
-    );
-  }
+function throwConnectionError(cause: NodeJS.ErrnoException): never {
+  throw new Error(
+    `Cannot connect to PostgreSQL (${cause.message || cause.code}). Set DATABASE_URL, or ` +
+      'start a local server and create the default role with the password "lekhapal":\n' +
+      '  sudo -u postgres createuser --createdb --pwprompt lekhapal',
+  );
 }
 
 async function runWithClient(
@@ -25,9 +23,7 @@ async function runWithClient(
     connectionTimeoutMillis: 10_000,
   });
   try {
-    await client.connect().catch(error => {
-      throw new PostgresUnavailableError(error);
-    });
+    await client.connect().catch(throwConnectionError);
     await operation(client);
   } finally {
     await client.end();

@@ -12,7 +12,7 @@ import { generateBooks } from '../../src/demo/generateBooks';
 import type { FileStore } from '../google/fileStore';
 import { EXPIRED_OWNER, FIRM_OWNER } from '../signIn/testLogins';
 
-export interface TestWorkbook {
+interface TestWorkbook {
   fileId: string;
   ownerId: string;
   books: Books;

@@ -1,6 +1,6 @@
 import { envSchema } from 'env-schema';
 
-export interface DatabaseConfig {
+interface DatabaseConfig {
   DATABASE_URL: string;
 }
 

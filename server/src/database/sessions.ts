@@ -7,7 +7,7 @@ const TOKEN_BYTE_COUNT = 32;
 const IS_EXPIRED = "sessions.last_used_at <= now() - interval '90 days'";
 
 /** The app takes the current time to be no earlier than `serverTime`. */
-export interface TimestampedLicence extends Licence {
+interface TimestampedLicence extends Licence {
   serverTime: Date;
 }
 

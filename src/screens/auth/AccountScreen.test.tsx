@@ -1,15 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildBooks } from '../../../test/builders/buildBooks';
 import { openTestCompany } from '../../../test/openTestCompany';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { listFirms } from '../../services/companies/firms';
 
 let account;
 let dependencies;
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** No company was opened before, so the app starts at Company Picker. */
 beforeEach(async () => {

@@ -1,15 +1,12 @@
 import { serializeBooks } from '@lekhapal/workbook';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildBooks } from '../../../test/builders/buildBooks';
 import { createFakeDependencies } from '../../../test/fakes/dependencies';
 import { TEST_USER } from '../../../test/fakes/signIn';
 import { openTestAccount } from '../../../test/openTestCompany';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { DEMO_ACCOUNT_ID } from '../../services/accountContext';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 function waitForAccount(store, accountId) {
   return waitFor(() =>
