@@ -60,7 +60,7 @@ export function createLedgerLineSource(
     change: sql`line.amount`,
     amount: sql`line.amount`,
     sumColumns: sql`sum(line.amount) AS amount`,
-    resultColumns: sql`page.amount, ${buildParticulars(ledgerKey, role, audience)} AS particulars`,
+    resultColumns: sql`page.amount AS amount, ${buildParticulars(ledgerKey, role, audience)} AS particulars`,
     buildTotalBefore: date => sql`coalesce((
       SELECT debit_total - credit_total FROM ledger_cumulative_totals
       WHERE ledger_key = ${ledgerKey} AND date < ${date} ORDER BY date DESC LIMIT 1

@@ -95,7 +95,7 @@ export function selectVoucherRows<Row extends VoucherRow>(
     : sql`line.date BETWEEN ${filter.period.from} AND ${filter.period.to}`;
   return selectRows(
     reader,
-    sql`SELECT page.change, voucher.date, voucher.number_order AS numberOrder,
+    sql`SELECT page.change AS change, voucher.date, voucher.number_order AS numberOrder,
       voucher.voucher_id AS voucherId, voucher.number AS voucherNumber, voucher.type AS voucherType,
       voucher.type_name AS typeName, voucher.reference, voucher.narration,
       ${source.resultColumns}
