@@ -4,24 +4,13 @@ export {
   parseDateText,
 } from './cells/dateCodecs';
 export { PAISE_PER_RUPEE } from './cells/numberCodecs';
-export { hashText } from './hashText';
 export * from './driveFile';
-export {
-  MAX_ERROR_COUNT,
-  WorkbookError,
-  type WorkbookIssue,
-  type WorkbookIssueCode,
-} from './issues';
+export { MAX_ERROR_COUNT, WorkbookError, type WorkbookIssue } from './issues';
 export { LIMITS } from './limits';
 export { parseMobileCell, parseTypedMobileNumber } from './mobileNumbers';
 export { parseBalances } from './parse/balances';
 export { parseCompany, parseExportStatus } from './parse/company';
-export {
-  assertGridSizesWithinLimits,
-  getWorkbookLayout,
-  type Partition,
-  type WorkbookLayout,
-} from './parse/layout';
+export { assertGridSizesWithinLimits, getWorkbookLayout } from './parse/layout';
 export { parseManifest } from './parse/manifest';
 export { getKnownIds, parseMasters } from './parse/masters';
 export { parsePartition } from './parse/partition';

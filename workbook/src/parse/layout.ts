@@ -18,14 +18,14 @@ import {
   type SheetKind,
 } from '../sheets/titles';
 
-export interface Partition {
+interface Partition {
   /** The suffix of its sheets' titles, such as `2026-04`, or ''. */
   name: string;
   titles: string[];
 }
 
 /** A workbook's own sheet titles, grouped by the function that parses them. */
-export interface WorkbookLayout {
+interface WorkbookLayout {
   /** Company, and Manifest if the workbook has one. */
   controlTitles: string[];
   masterTitles: string[];
