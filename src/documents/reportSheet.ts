@@ -21,7 +21,7 @@ const REPORT_TEMPLATE: SheetTemplate = {
 <table class="ruled spaced report{{#isDense}} dense{{/isDense}}">{{>table}}</table>
 {{#upi}}<div class="spaced unbroken">{{>upi}}</div>{{/upi}}`,
   styles: `
-@page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 7pt sans-serif; } }
+@page { @bottom-right { content: 'Page ' counter(page); font: 7pt sans-serif; } }
 h1 + .subtitle { font-size: 10pt; font-weight: bold; }
 .report { font-size: 8.5pt; }
 .dense { font-size: 7pt; }

@@ -1,4 +1,5 @@
 import QRCode from 'qrcode';
+import { convertHtmlToPdf } from '../../dev/chromium';
 import {
   E_INVOICE,
   LOCAL_SALE,
@@ -9,14 +10,16 @@ import {
   changePrintConfig,
   renderDocumentHtml,
 } from '../documents/documentText';
-import { printPages } from '../documents/printPages';
+import { readPdfPages } from '../documents/pdfPages';
 
 async function printInvoice(voucher, printConfig = {}) {
   const company = await openDocumentCompany([voucher]);
   await changePrintConfig(company, printConfig);
-  return printPages(
-    await renderDocumentHtml(company, { kind: 'voucher', voucherId: 'sale' }),
-  );
+  const html = await renderDocumentHtml(company, {
+    kind: 'voucher',
+    voucherId: 'sale',
+  });
+  return readPdfPages(await convertHtmlToPdf(html));
 }
 
 it('acceptance check 6: with the QR hidden and 2 copies, the PDF has no QR block and two copies', async () => {

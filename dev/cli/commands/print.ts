@@ -9,6 +9,7 @@ import {
 import type { CompanyContext } from '../../../src/services/companyContext';
 import { buildDocument } from '../../../src/services/documents/buildDocument';
 import { savePrintConfig } from '../../../src/services/documents/storedPrintConfig';
+import { getVoucherDetail } from '../../../src/services/vouchers/voucherDetail';
 import { convertHtmlToPdf } from '../../chromium';
 import { createWorkbookCommand } from '../workbookCommand';
 
@@ -33,6 +34,9 @@ async function printVoucher(
   company: CompanyContext,
   { voucher, output, copies, hide = [] }: PrintOptions,
 ): Promise<object> {
+  if (!(await getVoucherDetail(company, voucher))) {
+    throw new Error(`No voucher has the id "${voucher}"`);
+  }
   const hiddenBlocks = Object.fromEntries(hide.map(block => [block, false]));
   await savePrintConfig(company, {
     ...DEFAULT_PRINT_CONFIG,

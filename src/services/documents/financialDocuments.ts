@@ -83,7 +83,7 @@ export async function buildStockSummaryDocument(
 ): Promise<PreparedDocument> {
   const context = await getDocumentContext(company);
   const { i18n } = context;
-  const report = await getStockSummary(company, { period });
+  const report = await getStockSummary(company, { period, isExpanded: true });
   const summary = [
     formatBold(
       formatAmountLine(

@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+import { LOCAL_SALE, openDocumentCompany } from '../documents/documentBooks';
+import { renderScreen } from '../renderApp';
+import { endTrial } from '../signInTestUser';
+
+async function openScreenAfterTrial(routeName, parameters) {
+  const company = await openDocumentCompany([LOCAL_SALE]);
+  await endTrial(company.account.runtime);
+  renderScreen(company, routeName, parameters);
+}
+
+it.each([
+  ['Share PDF', 'Voucher', { voucherId: 'sale' }],
+  ['Print', 'Voucher', { voucherId: 'sale' }],
+  ['Send to party', 'Voucher', { voucherId: 'sale' }],
+  ['Send to party', 'LedgerStatement', { ledgerId: 'Sharma' }],
+  ['Share', 'BalanceSheet', {}],
+])(
+  'acceptance check 12: 31 days after the trial started, %s is disabled on %s',
+  async (name, routeName, parameters) => {
+    await openScreenAfterTrial(routeName, parameters);
+
+    expect(
+      await screen.findByRole('button', { name, disabled: true }),
+    ).toBeOnTheScreen();
+  },
+);
+
+it('keeps a voucher readable after the trial', async () => {
+  await openScreenAfterTrial('Voucher', { voucherId: 'sale' });
+
+  expect((await screen.findByTestId('HtmlView')).props.html).toContain(
+    'Tax Invoice',
+  );
+});
