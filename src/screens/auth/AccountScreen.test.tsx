@@ -10,9 +10,10 @@ let dependencies;
 
 /** No company was opened before, so the app starts at Company Picker. */
 beforeEach(async () => {
-  ({ account } = await openTestCompany(buildBooks({})));
-  dependencies = account.runtime.dependencies;
-  renderApp(dependencies);
+  const { runtime, accountId } = (await openTestCompany(buildBooks({})))
+    .account;
+  dependencies = runtime.dependencies;
+  account = renderApp(dependencies).runtime.getAccount(accountId);
   await pressButton('Account');
   await screen.findByText('Free trial');
 });
