@@ -1,9 +1,9 @@
-import { type ChildProcess, fork } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { InvalidArgumentError, program } from 'commander';
 import { startPreview } from './preview/startPreview';
 import { startDevServers } from './servers/startDevServers';
+import { startMetro } from './startMetro';
 
 const PREVIEW_PORT = 5173;
 
@@ -12,32 +12,6 @@ function parseExistingPath(filePath: string): string {
     throw new InvalidArgumentError('The file does not exist.');
   }
   return path.resolve(filePath);
-}
-
-/** Resolves once Metro listens or has exited: the preview works without it. */
-function waitForMetro(metro: ChildProcess): Promise<unknown> {
-  return new Promise(resolve => {
-    metro.once('exit', resolve);
-    metro.stdout?.on(
-      'data',
-      (output: Buffer) =>
-        output.includes('Dev server ready') && resolve(undefined),
-    );
-  });
-}
-
-async function startMetro(): Promise<void> {
-  const cliPath = path.join(
-    require.resolve('react-native/package.json'),
-    '../cli.js',
-  );
-  const metro = fork(cliPath, ['start', '--no-interactive'], {
-    execArgv: [],
-    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
-  });
-  metro.stdout?.pipe(process.stdout);
-  process.once('exit', () => metro.kill());
-  await waitForMetro(metro);
 }
 
 async function startDevelopment({

@@ -2,7 +2,7 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import type { AppProps } from './AppProviders';
 import type { AppDependencies } from './platform/dependencies';
-import { refreshLicenceInBackground } from './services/licence/refreshLicence';
+import { refreshLicenceInBackground } from './services/licence/backgroundRefresh';
 import { type AppRuntime, createRuntime } from './services/runtime';
 import { restoreLanguage } from './services/settings/language';
 import { runBackgroundSync } from './services/sync/backgroundSync';

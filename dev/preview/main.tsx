@@ -2,23 +2,46 @@
 import { createRoot } from 'react-dom/client';
 import { AppRegistry } from 'react-native';
 import { MAIN_COMPONENT_NAME, registerApp } from '../../src/registerApp';
+import { openDemoCompany } from '../../src/services/demo/openDemoCompany';
+import type { AppRuntime } from '../../src/services/runtime';
+import {
+  getSession,
+  saveSession,
+} from '../../src/services/session/storedSession';
 import { createFakeBackgroundTasks } from '../../test/fakes/backgroundTasks';
 import { AccountChooserHost } from '../signIn/AccountChooserHost';
 import { createBrowserDependencies } from './browserDependencies';
 import { DeviceLog } from './DeviceLog';
 import { SyncControls } from './SyncControls';
 
-const backgroundTasks = createFakeBackgroundTasks();
+/** `--workbook` can name another file than in the last run. If it is invalid, Try demo shows why. */
+async function reimportOpenDemo(runtime: AppRuntime): Promise<void> {
+  const { status } = await getSession(runtime);
+  if (status === 'demo') {
+    await openDemoCompany(runtime).catch(() =>
+      saveSession(runtime, { status: 'signedOut' }),
+    );
+  }
+}
 
-AppRegistry.setWrapperComponentProvider(() => AccountChooserHost);
-registerApp({ ...createBrowserDependencies(), backgroundTasks });
-AppRegistry.runApplication(MAIN_COMPONENT_NAME, {
-  rootTag: document.getElementById('phone'),
-});
+async function startApp(): Promise<void> {
+  const backgroundTasks = createFakeBackgroundTasks();
+  const { runtime } = registerApp({
+    ...createBrowserDependencies(),
+    backgroundTasks,
+  });
+  await reimportOpenDemo(runtime);
 
-createRoot(document.getElementById('tools')!).render(
-  <>
-    <SyncControls runBackgroundSync={backgroundTasks.runSyncTask} />
-    <DeviceLog />
-  </>,
-);
+  AppRegistry.setWrapperComponentProvider(() => AccountChooserHost);
+  AppRegistry.runApplication(MAIN_COMPONENT_NAME, {
+    rootTag: document.getElementById('phone'),
+  });
+  createRoot(document.getElementById('tools')!).render(
+    <>
+      <SyncControls runBackgroundSync={backgroundTasks.runSyncTask} />
+      <DeviceLog />
+    </>,
+  );
+}
+
+startApp();

@@ -57,3 +57,13 @@ body,
     overflow-y: auto;
   }
 }
+
+#tools button {
+  margin: 0 6px 6px 0;
+  padding: 6px 10px;
+  border: 1px solid #cbd5e1;
+  border-radius: 8px;
+  background: #f8fafc;
+  font: inherit;
+  cursor: pointer;
+}

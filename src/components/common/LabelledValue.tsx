@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.medium,
   },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, marginLeft: 'auto' },
 });
