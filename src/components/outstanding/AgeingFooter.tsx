@@ -35,7 +35,8 @@ export function AgeingFooter({
     <>
       <ScrollView
         horizontal
-        showsHorizontalScrollIndicator={false}
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.slabs}
       >
         {slabs.map((slab, index) => {
@@ -80,7 +81,7 @@ export function AgeingFooter({
 }
 
 const useStyles = createStyleHook(colors => ({
-  slabs: { flexGrow: 1, gap: spacing.tiny, paddingBottom: spacing.tiny },
+  slabs: { flexGrow: 1, gap: spacing.tiny, paddingBottom: spacing.small },
   slab: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,

@@ -9,6 +9,7 @@ import {
 } from './openBillComputation';
 import {
   buildPartyCondition,
+  buildSideCondition,
   type PartyScope,
   selectParties,
 } from './partyQueries';
@@ -17,7 +18,7 @@ async function selectStoredBills(
   reader: SqlReader,
   scope: PartyScope,
 ): Promise<PartyBills[]> {
-  const condition = buildPartyCondition(scope, 'stored');
+  const condition = sql`${buildPartyCondition(scope, 'stored')} AND ${buildSideCondition(scope)}`;
   const parties = await selectParties(reader, condition);
   const bills = await selectRows<OpenBill & { ledgerKey: number }>(
     reader,
@@ -41,7 +42,7 @@ export async function selectRecomputedBills(
 ): Promise<PartyBills[]> {
   const parties = await selectParties(
     reader,
-    buildPartyCondition(scope, 'recomputed'),
+    sql`${buildPartyCondition(scope, 'recomputed')} AND ${buildSideCondition(scope)}`,
   );
   const batchResults: PartyBills[][] = [];
   for (const batch of splitIntoBatches(parties)) {

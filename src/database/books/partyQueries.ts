@@ -1,14 +1,16 @@
 import type { EpochDay, Paise } from '@lekhapal/workbook';
+import type { OutstandingSide } from '../../accounting/ageing';
 import type { LedgerRole } from '../../accounting/ledgerRoles';
 import type { SqlReader } from '../../platform/sqlite';
 import { selectRows, sql, type SqlFragment } from '../sqlFragment';
 
-/** Selects all parties unless one of the ids is set. */
+/** Selects all parties unless an optional field is set. */
 export interface PartyScope {
   asOfDate: EpochDay;
   ledgerId?: string;
   /** Includes the subgroups. */
   groupId?: string;
+  side?: OutstandingSide;
 }
 
 export interface LedgerIdentity {
@@ -50,7 +52,7 @@ function buildGroupCondition(groupId: string): SqlFragment {
 
 /**
  * Returns a condition on `ledgers` for the parties in scope whose rows in `open_bills` are valid on
- * `asOfDate` (`stored`), or for those with later entries (`recomputed`).
+ * `asOfDate` (`stored`), or for those with later entries (`recomputed`). It ignores `side`.
  */
 export function buildPartyCondition(
   { asOfDate, ledgerId, groupId }: PartyScope,
@@ -62,6 +64,21 @@ export function buildPartyCondition(
     )
     ${ledgerId === undefined ? sql`` : sql`AND ledger_id = ${ledgerId}`}
     ${groupId === undefined ? sql`` : sql`AND ${buildGroupCondition(groupId)}`}`;
+}
+
+/** Returns a condition on `ledgers` for the parties whose balance on `asOfDate` is on `side`. */
+export function buildSideCondition({
+  asOfDate,
+  side,
+}: PartyScope): SqlFragment {
+  if (side === undefined) {
+    return sql`1`;
+  }
+  const balance = sql`opening_balance + coalesce((
+    SELECT debit_total - credit_total FROM ledger_cumulative_totals
+    WHERE ledger_key = ledgers.ledger_key AND date <= ${asOfDate} ORDER BY date DESC LIMIT 1
+  ), 0)`;
+  return side === 'receivable' ? sql`${balance} > 0` : sql`${balance} < 0`;
 }
 
 export function selectParties(

@@ -16,8 +16,8 @@ function removeFormatting(text: string): string {
 
 function parseMobileInput(text: string): string | null {
   const digits = removeFormatting(text);
-  // After a plus sign the digits include a country code, so 10 of them are not an Indian number.
-  return text.includes('+') && digits.length === 10
+  // After `+` or `00` the digits include a country code, so 10 of them are not an Indian number.
+  return /\+|^\s*00/.test(text) && digits.length === 10
     ? null
     : parseTypedMobileNumber(digits);
 }

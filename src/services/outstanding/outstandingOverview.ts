@@ -42,7 +42,7 @@ export async function getOutstandingOverview(
       [
         await selectStoredSideTotals(reader, asOfDate),
         await selectStoredAgeing(reader, filter, slabs, OVERDUE_PARTY_COUNT),
-        await selectRecomputedBills(reader, filter),
+        await selectRecomputedBills(reader, { asOfDate }),
       ] as const,
   );
   const recomputedBills = recomputed.flatMap(({ bills }) => bills);

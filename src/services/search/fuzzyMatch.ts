@@ -5,17 +5,22 @@ export interface Candidate<Value> {
   value: Value;
 }
 
+/** Fuse is too slow for every name, so SQLite selects this many of each kind for it to rank. */
+export const MAX_CANDIDATE_COUNT = 30;
+
 /** Allowed edits per letter of a word. The second applies only if the first matches nothing. */
 const ERROR_THRESHOLDS = [0.2, 0.4];
 
+/** Each fragment costs a comparison with every name, so later words are not split. */
+const MAX_SPLIT_WORD_COUNT = 2;
 const MAX_INITIALS_LENGTH = 3;
 const MIN_TRIGRAM_WORD_LENGTH = 6;
 
 /**
- * Returns `word` and the parts of it that a misspelt name can still contain. One typo leaves at
- * least one part intact. A short word can stand for initials, as `rk` does for `R.K.`.
+ * Returns `word` and the parts of it that a misspelt name can still contain. One wrong letter
+ * leaves at least one part intact. A short word can stand for initials, as `rk` does for `R.K.`.
  */
-export function getWordFragments(word: string): string[] {
+function getWordFragments(word: string): string[] {
   if (word.length <= MAX_INITIALS_LENGTH) {
     return [word, Array.from(word).join('.')];
   }
@@ -23,18 +28,33 @@ export function getWordFragments(word: string): string[] {
   return [word, word.slice(0, 2), word.slice(-length)];
 }
 
-function appendUndottedText(text: string): string {
-  return text.includes('.') ? `${text} ${text.replaceAll('.', '')}` : text;
+/** Returns the texts by which SQLite selects the candidates for `words`. The first is the first word. */
+export function getSearchFragments(words: readonly string[]): string[] {
+  return words.flatMap((word, index) =>
+    index < MAX_SPLIT_WORD_COUNT ? getWordFragments(word) : [word],
+  );
 }
 
-/** Returns the values whose text approximately contains every word, best first. Ties keep their order. */
+function appendUndottedText(text: string): string {
+  return text.includes('.') ? `${text} ${text.replace(/\. ?/g, '')}` : text;
+}
+
+/**
+ * Returns the values whose text approximately contains every word, best first. Among equally good
+ * ones, those that start with the first word come first.
+ */
 export function rankCandidates<Value>(
   candidates: readonly Candidate<Value>[],
   words: readonly string[],
 ): Value[] {
   const query = { $and: words.map(text => ({ text })) };
+  const getPrefixRank = ({ text }: Candidate<Value>): number =>
+    Number(text.toLowerCase().startsWith(words[0]));
+  const orderedCandidates = candidates
+    .slice()
+    .sort((first, second) => getPrefixRank(second) - getPrefixRank(first));
   for (const threshold of ERROR_THRESHOLDS) {
-    const results = new Fuse(candidates, {
+    const results = new Fuse(orderedCandidates, {
       keys: [{ name: 'text', getFn: ({ text }) => appendUndottedText(text) }],
       threshold,
       ignoreLocation: true,

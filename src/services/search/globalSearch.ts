@@ -3,17 +3,19 @@ import {
   type NameMatch,
   selectItemCandidates,
   selectLedgerCandidates,
-  selectVouchersByDigitRuns,
-  selectVouchersByNumber,
   type VoucherMatch,
 } from '../../database/books/searchQueries';
 import type { SqlReader } from '../../platform/sqlite';
 import type { CompanyContext } from '../companyContext';
-import { type Candidate, getWordFragments, rankCandidates } from './fuzzyMatch';
+import {
+  type Candidate,
+  getSearchFragments,
+  MAX_CANDIDATE_COUNT,
+  rankCandidates,
+} from './fuzzyMatch';
 import { splitSearchWords } from './textFilter';
+import { findVouchers } from './voucherNumberSearch';
 
-/** Fuse is too slow for every name, so SQLite selects this many of each kind for it to rank. */
-const MAX_CANDIDATE_COUNT = 30;
 const MAX_WORD_COUNT = 6;
 
 const REPORT_NAMES = [
@@ -61,7 +63,7 @@ async function findNames(
   i18n: I18n,
   words: string[],
 ): Promise<SearchHit[]> {
-  const fragments = words.flatMap(getWordFragments);
+  const fragments = getSearchFragments(words);
   const candidates = [
     ...createReportCandidates(i18n),
     ...createNameCandidates(
@@ -78,37 +80,6 @@ async function findNames(
   return rankCandidates(candidates, words);
 }
 
-/** The digits must match exactly. Other words can match the number, the voucher type or the party. */
-async function findVouchers(
-  reader: SqlReader,
-  text: string,
-): Promise<SearchHit[]> {
-  const digitRuns = text.match(/\d+/g)?.slice(0, MAX_WORD_COUNT);
-  const words = text.match(/[^\d\s/#.-]+/g)?.slice(0, MAX_WORD_COUNT);
-  const matches = [
-    ...(await selectVouchersByNumber(reader, text, MAX_CANDIDATE_COUNT)),
-    ...(digitRuns
-      ? await selectVouchersByDigitRuns(reader, digitRuns, MAX_CANDIDATE_COUNT)
-      : []),
-  ];
-  const distinctMatches = new Map(matches.map(match => [match.id, match]));
-  const candidates = Array.from(
-    distinctMatches.values(),
-    (match): Candidate<SearchHit> => ({
-      text: [
-        match.number,
-        match.voucherType,
-        match.typeName,
-        match.ledgerName,
-      ].join(' '),
-      value: { kind: 'voucher', ...match },
-    }),
-  );
-  return words
-    ? rankCandidates(candidates, words)
-    : candidates.map(candidate => candidate.value);
-}
-
 /** Finds reports, ledgers and items by name and vouchers by number, best match first. A blank text lists the reports. */
 export async function searchCompany(
   company: CompanyContext,
@@ -119,7 +90,10 @@ export async function searchCompany(
     return REPORT_NAMES.map(id => ({ kind: 'report', id }));
   }
   return company.books.read(async reader => [
-    ...(await findVouchers(reader, words.join(' '))),
+    ...(await findVouchers(reader, words)).map((match): SearchHit => ({
+      kind: 'voucher',
+      ...match,
+    })),
     ...(await findNames(reader, company.account.runtime.i18n, words)),
   ]);
 }

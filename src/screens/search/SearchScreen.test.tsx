@@ -1,0 +1,33 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildOutstandingBooks } from '../../../test/builders/partyBooks';
+import { openTestCompany } from '../../../test/openTestCompany';
+import { renderScreen } from '../../../test/renderApp';
+
+async function enterSearchText(searchText) {
+  renderScreen(await openTestCompany(buildOutstandingBooks()), 'Search');
+  fireEvent.changeText(await screen.findByRole('searchbox'), searchText);
+}
+
+it.each([
+  ['shrma', 'Sharma', 'Statement'],
+  ['bolt', 'Bolt', 'Bolt'],
+  ['sales 3', 'Sales 3', 'Sales'],
+  ['trail balance', 'Trial Balance', 'Trial Balance'],
+])(
+  'opens the result for %j',
+  async (searchText, resultText, expectedHeading) => {
+    await enterSearchText(searchText);
+
+    fireEvent.press(await screen.findByText(resultText));
+
+    expect(
+      await screen.findByRole('heading', { name: expectedHeading }),
+    ).toBeOnTheScreen();
+  },
+);
+
+it('says so when nothing matches', async () => {
+  await enterSearchText('zzzzzz');
+
+  expect(await screen.findByText('No matches')).toBeOnTheScreen();
+});
