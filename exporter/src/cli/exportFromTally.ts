@@ -59,6 +59,7 @@ export async function exportOpenCompanies(
     const readOptions = {
       connection: getConnection(options),
       requestedBooksFrom: options.booksFrom,
+      acceptsDeletions: Boolean(options.replace),
       stateDirectory: dependencies.stateDirectory,
       today,
       reportProgress: (message: string) =>

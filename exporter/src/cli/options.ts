@@ -107,7 +107,7 @@ function createCommand(logger: Logger): Command {
     )
     .option(
       '--replace',
-      'let --xml replace a workbook that is already in Drive',
+      'replace the workbook in Drive with data that may be incomplete, such as --xml',
     )
     .option(
       '--output <file>',

@@ -5,12 +5,12 @@ import { getNumber } from '../xml/numbers';
 import { omitEmptyList } from './emptyValues';
 import type { DatedValue, TaxDetails, TaxHistory } from './types';
 
-/** Cess comes first, because `State Cess` and `Cess on IGST` also match a later pattern. */
+/** The first match wins: `Cess on IGST` and `Inter State Tax IGST` also match a later pattern. */
 const TAX_TYPE_PATTERNS: [TaxType, RegExp][] = [
   ['cess', /(?<![a-z])cess(?![a-z])/i],
-  ['cgst', /(?<![a-z])c[ -]?gst|central (tax|gst)/i],
-  ['sgst', /(?<![a-z])(s|ut)[ -]?gst|(?<![a-z-])(state|ut) (tax|gst)/i],
-  ['igst', /(?<![a-z])i[ -]?gst|integrated (tax|gst)/i],
+  ['cgst', /cgst|\bc[ -]gst|central (tax|gst)/i],
+  ['igst', /igst|\bi[ -]gst|integrated (tax|gst)/i],
+  ['sgst', /sgst|\b(s[ -]|ut)gst|(?<![a-z-])(state|ut) (tax|gst)/i],
 ];
 
 /** Recognizes a duty head, such as `State Tax`, or a ledger name, such as `Output C.G.S.T. 9%`. */

@@ -41,12 +41,23 @@ function createUnreachableError(
   );
 }
 
+function createOtherProgramError(url: string): ExportError {
+  return new ExportError(
+    'tally',
+    `The program at ${url} did not answer as Tally does. Check Tally's port and --tally-url.`,
+  );
+}
+
 async function readResponse(
   response: IncomingMessage,
   { url }: TallyConnection,
   objectType: string,
   handleObject: (element: XmlElement) => void,
 ): Promise<void> {
+  if (response.statusCode !== 200) {
+    response.destroy();
+    throw createOtherProgramError(url);
+  }
   let status: string | undefined;
   const isUtf16 = /utf-16/i.test(response.headers['content-type'] ?? '');
   await readElements(
@@ -66,10 +77,7 @@ async function readResponse(
     },
   );
   if (status !== '1') {
-    throw new ExportError(
-      'tally',
-      `The program at ${url} did not answer as Tally does. Check Tally's port and --tally-url.`,
-    );
+    throw createOtherProgramError(url);
   }
 }
 

@@ -10,6 +10,7 @@ import type { CompanySession } from './companySession';
 import { readBalances } from './readBalances';
 import { readCompanyGstin, readMasters } from './readMasters';
 import { listMonths, readVouchers } from './readVouchers';
+import { verifyDeletions } from './verifyDeletions';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -18,6 +19,8 @@ export interface ReadCompanyOptions extends Pick<
   'connection' | 'today' | 'reportProgress'
 > {
   requestedBooksFrom?: EpochDay;
+  /** Skips the check of deleted vouchers against Tally's balances. */
+  acceptsDeletions: boolean;
   stateDirectory: string;
 }
 
@@ -43,13 +46,15 @@ async function readRecords(
   const months = await listMonths(session);
   const vouchers = await readVouchers(session, months, masters);
   const balances = await readBalances(session, months, masters);
-  return {
+  const records = {
     company: { ...company, gstin },
     booksFrom,
     masters,
     vouchers,
     balances,
   };
+  await verifyDeletions(cacheDirectory, records, options.acceptsDeletions);
+  return records;
 }
 
 /** An edit between two requests looks like an incomplete response, so only the counters can tell them apart. */

@@ -14,7 +14,7 @@ interface QuantityTerm {
 }
 
 /** The space before the second term of `10 Box 5 Nos`. */
-const NEXT_TERM_PATTERN = /(?<![-)])\s(?=\d)/;
+const NEXT_TERM_PATTERN = /(?<![-)\s])\s+(?=\d)/;
 const RATE_DECIMAL_COUNT = 4;
 
 /** Parses `Nos`, `Box of 10 Nos` or `Case of 5 Box of 10 Nos`. */
@@ -45,7 +45,9 @@ export function findUnitName(quantityText = ''): string | undefined {
 function sumTerms(text: string, unit: Unit): number {
   const { value, unitName } = parseTerm(text);
   const size = unit.sizesByName.get(unitName);
-  if (size !== undefined || !NEXT_TERM_PATTERN.test(unitName)) {
+  const isSimple =
+    unit.sizesByName.size <= 1 && !NEXT_TERM_PATTERN.test(unitName);
+  if (size !== undefined || isSimple || text === '0') {
     return value * (size ?? 1);
   }
   const magnitude = text

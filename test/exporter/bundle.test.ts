@@ -1,0 +1,38 @@
+import { execFileSync, execSync } from 'node:child_process';
+import { copyFile, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { BASE_MASTERS_FILE } from './tallyFiles';
+import { runInTemporaryDirectory } from './temporaryDirectory';
+
+const PROJECT_DIRECTORY = join(__dirname, '../..');
+
+it('builds one file that runs with Node alone, outside the checkout', () =>
+  runInTemporaryDirectory(async directory => {
+    execSync('npm run -s build:exporter', {
+      cwd: PROJECT_DIRECTORY,
+      stdio: 'pipe',
+    });
+    await copyFile(
+      join(PROJECT_DIRECTORY, 'exporter/dist/lekhapal-exporter.mjs'),
+      join(directory, 'exporter.mjs'),
+    );
+    await writeFile(
+      join(directory, 'Master.xml'),
+      `\ufeff${BASE_MASTERS_FILE}`,
+      'utf16le',
+    );
+
+    const commandLine =
+      'exporter.mjs --xml Master.xml --company Bundled --books-from 2026-04-01 --output books.json';
+    execFileSync(process.execPath, commandLine.split(' '), { cwd: directory });
+
+    const sheets = JSON.parse(
+      await readFile(join(directory, 'books.json'), 'utf8'),
+    );
+    expect(sheets.Ledgers.map(row => row[1])).toEqual([
+      'name',
+      'Sharma',
+      'Sales',
+      'Cash',
+    ]);
+  }));
