@@ -19,7 +19,7 @@ it('shows a retry message when the server is unreachable', async () => {
   dependencies.authApi.failure = 'offline';
   renderApp(dependencies);
 
-  await pressButton('Sign in with Google');
+  await pressButton('Sign in with account');
 
   expect(
     await screen.findByText(
@@ -33,11 +33,11 @@ it('signs in on a retry after consent was withheld', async () => {
   const { grantedScopes } = dependencies.signIn;
   dependencies.signIn.grantedScopes = [];
   const { store } = renderApp(dependencies);
-  await pressButton('Sign in with Google');
+  await pressButton('Sign in with account');
   await screen.findByText(/allow both/);
 
   dependencies.signIn.grantedScopes = grantedScopes;
-  await pressButton('Sign in with Google');
+  await pressButton('Sign in with account');
 
   await waitForAccount(store, TEST_USER.id);
 });
