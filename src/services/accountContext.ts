@@ -20,12 +20,10 @@ export interface AccountContext {
   getBooksDatabase(workbookId: string): Database;
   /** Returns the lock that is held while a workbook is synced or its files are deleted. */
   getSyncMutex(workbookId: string): Mutex;
+  /** Resolves when the syncs that are running or waiting now have finished. */
+  waitForSyncs(): Promise<unknown>;
   /** By workbook id, the latest sync's failure if a full disk kept it out of the sync log. */
   unloggedSyncFailures: Map<string, SyncFailure>;
-}
-
-export function getAccountFileName(accountId: string): string {
-  return `account-${encodeURIComponent(accountId)}.db`;
 }
 
 export function createAccountContext(
@@ -38,7 +36,7 @@ export function createAccountContext(
   const database = createDatabase({
     sqlite,
     migrations: ACCOUNT_MIGRATIONS,
-    getFileName: async () => getAccountFileName(accountId),
+    getFileName: async () => `account-${encodeURIComponent(accountId)}.db`,
     onCommit: runtime.notifyChange,
   });
 
@@ -80,6 +78,10 @@ export function createAccountContext(
       syncMutexes.set(workbookId, mutex);
       return mutex;
     },
+    waitForSyncs: () =>
+      Promise.all(
+        Array.from(syncMutexes.values(), mutex => mutex.waitForUnlock()),
+      ),
     unloggedSyncFailures: new Map(),
   };
 }

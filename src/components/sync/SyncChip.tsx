@@ -2,14 +2,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSyncProgress } from '../../hooks/sync/useSyncProgress';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCompany } from '../../hooks/useCompany';
-import { MIN_TOUCH_SIZE } from '../../theme';
-import { Badge } from '../common/Badge';
-import { Touchable } from '../common/Touchable';
+import { BadgeButton } from '../common/BadgeButton';
 import { getFailureAppearance } from './failureAppearance';
 
 const SYNCED = { state: 'synced', tone: 'success', icon: CircleCheck } as const;
@@ -33,16 +30,12 @@ export function SyncChip(): ReactElement | null {
     ? t('syncingPercent', { percent: Math.round(progress * 100) })
     : t(`states.${state}`);
   return (
-    <Touchable
-      aria-label={t('chipLabel', { state: label })}
+    <BadgeButton
+      label={label}
+      tone={tone}
+      icon={icon}
+      accessibilityLabel={t('chipLabel', { state: label })}
       onPress={() => navigation.navigate('SyncLog')}
-      style={styles.chip}
-    >
-      <Badge label={label} tone={tone} icon={icon} />
-    </Touchable>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-});

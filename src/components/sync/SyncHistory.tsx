@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatTimestamp } from '../../accounting/dates';
 import { describeSyncOutcome } from '../../services/sync/describeSyncOutcome';
 import type { SyncLogEntry, SyncOutcome } from '../../services/sync/syncLog';
@@ -30,15 +31,17 @@ export function SyncHistory({
 }): ReactElement {
   const { t, i18n } = useTranslation('sync');
   return (
-    <MenuGroup title={t('log.history')}>
-      {entries.map(({ entryId, timestamp, trigger, outcome }) => (
-        <MenuRowContent
-          key={entryId}
-          {...getAppearance(outcome)}
-          label={describeSyncOutcome(i18n, outcome)}
-          description={`${formatTimestamp(timestamp)} · ${t(`triggers.${trigger}`)}`}
-        />
-      ))}
-    </MenuGroup>
+    <View testID="SyncHistory">
+      <MenuGroup title={t('log.history')}>
+        {entries.map(({ entryId, timestamp, trigger, outcome }) => (
+          <MenuRowContent
+            key={entryId}
+            {...getAppearance(outcome)}
+            label={describeSyncOutcome(i18n, outcome)}
+            description={`${formatTimestamp(timestamp)} · ${t(`triggers.${trigger}`)}`}
+          />
+        ))}
+      </MenuGroup>
+    </View>
   );
 }

@@ -70,7 +70,7 @@ export const BOOKS_TABLES = [
     voucher_key INTEGER PRIMARY KEY,
     voucher_id TEXT NOT NULL,
     partition_name TEXT NOT NULL,
-    row_hash TEXT NOT NULL,
+    row_hash INTEGER NOT NULL,
     date INTEGER NOT NULL,
     number TEXT NOT NULL,
     number_order TEXT NOT NULL,

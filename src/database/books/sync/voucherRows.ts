@@ -1,18 +1,17 @@
-import {
-  type Entry,
-  type EpochDay,
-  hashText,
-  type InventoryLine,
-  type Voucher,
+import type {
+  Entry,
+  EpochDay,
+  InventoryLine,
+  Voucher,
 } from '@lekhapal/workbook';
 import { getVoucherTotals } from '../../../accounting/voucherTotals';
 import type { SqlRow } from '../../insertRows';
 import { getMaster, type MasterIndex } from './masterIndex';
+import { hashRows } from './rowHash';
 
 /** A voucher as the values to store, without the columns that depend on its row key. */
 export interface VoucherRows {
   voucherId: string;
-  partitionName: string;
   date: EpochDay;
   number: string;
   /** In the order of `VOUCHER_COLUMNS`. */
@@ -23,11 +22,12 @@ export interface VoucherRows {
   inventoryLines: SqlRow[];
   /** JSON. Sync compares it as text, which is far faster than hashing it in JavaScript. */
   printDetails: string | null;
-  /** Covers `partitionName`, `values`, `entries` and `inventoryLines`. */
-  rowHash: string;
+  /** Covers `values`, `entries` and `inventoryLines`. */
+  rowHash: number;
 }
 
 export const VOUCHER_COLUMNS = [
+  'partition_name',
   'date',
   'number',
   'type',
@@ -45,10 +45,15 @@ export const VOUCHER_COLUMNS = [
   'narration',
 ];
 
-function getVoucherValues(voucher: Voucher, { ledgers }: MasterIndex): SqlRow {
+function getVoucherValues(
+  voucher: Voucher,
+  partitionName: string,
+  { ledgers }: MasterIndex,
+): SqlRow {
   const { partyLedgerId } = voucher;
   const totals = getVoucherTotals(voucher, id => getMaster(ledgers, id));
   return [
+    partitionName,
     voucher.date,
     voucher.number,
     voucher.type,
@@ -129,14 +134,13 @@ export function buildVoucherRows(
   const voucher = parsedVoucher.cancelled
     ? { ...parsedVoucher, entries: [], inventoryLines: [] }
     : parsedVoucher;
-  const values = getVoucherValues(voucher, index);
+  const values = getVoucherValues(voucher, partitionName, index);
   const entries = voucher.entries.map(entry => getEntryValues(entry, index));
   const inventoryLines = voucher.inventoryLines.map(line =>
     getInventoryValues(line, index),
   );
   return {
     voucherId: voucher.id,
-    partitionName,
     date: voucher.date,
     number: voucher.number,
     values,
@@ -145,8 +149,6 @@ export function buildVoucherRows(
     printDetails: voucher.printDetails
       ? JSON.stringify(voucher.printDetails)
       : null,
-    rowHash: hashText(
-      JSON.stringify([partitionName, values, entries, inventoryLines]),
-    ),
+    rowHash: hashRows([values].concat(entries, inventoryLines)),
   };
 }

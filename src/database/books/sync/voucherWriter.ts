@@ -19,7 +19,6 @@ const VOUCHERS: TableColumns = {
     ...VOUCHER_COLUMNS,
     'voucher_key',
     'voucher_id',
-    'partition_name',
     'row_hash',
     'number_order',
   ],
@@ -60,7 +59,6 @@ export async function insertVouchers(
       voucher.values.concat([
         key,
         voucher.voucherId,
-        voucher.partitionName,
         voucher.rowHash,
         getNumberOrder(voucher.number),
       ]),
