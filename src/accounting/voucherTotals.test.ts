@@ -103,6 +103,10 @@ it.each([
       ],
     },
   ],
+  [
+    'a sale with freight paid in cash for the buyer',
+    { entries: { Sharma: 1000, Sales: -900, Cash: -100 } },
+  ],
 ])('totals %s', async (_, voucher) => {
   expect((await getTotals(voucher)).totalAmount).toBe(1000_00);
 });

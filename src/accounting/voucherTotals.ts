@@ -27,7 +27,7 @@ export interface VoucherTotals extends GstAmounts {
 /**
  * What an entry of an invoice stands for. `settlement` is an amount owed or paid by the party,
  * `trade` is on a sales or purchase ledger, and `adjustment` is round-off, TDS, TCS or an amount
- * collected for another party.
+ * paid on the party's behalf.
  */
 export type InvoiceEntryKind =
   | 'settlement'
@@ -116,7 +116,7 @@ export function getInvoiceEntryKind(
   voucherType: VoucherType,
   mainLedgerId: string | null,
 ): InvoiceEntryKind {
-  if (entry.ledgerId === mainLedgerId || isCashOrBankRole(role)) {
+  if (entry.ledgerId === mainLedgerId) {
     return 'settlement';
   }
   if (taxType) {
@@ -125,7 +125,7 @@ export function getInvoiceEntryKind(
   if (role === 'sales' || role === 'purchase') {
     return 'trade';
   }
-  if (isPartyRole(role)) {
+  if (isPartyRole(role) || isCashOrBankRole(role)) {
     const isOnMainSide = entry.amount * MAIN_LEDGER_SIGNS[voucherType] > 0;
     return isOnMainSide ? 'settlement' : 'adjustment';
   }

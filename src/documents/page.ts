@@ -34,7 +34,7 @@ const PARTIALS = {
 /** The viewport is an A4 sheet of 794 pixels with a margin, so a phone shows its whole width. */
 const HEAD_TEMPLATE = `<meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">
-<meta name="viewport" content="width=820">
+<meta name="viewport" content="width=820, minimum-scale=0.1">
 <title>{{title}}</title>`;
 
 /** Escapes every value of `view`. The template can also use `company` and `blocks`. */

@@ -1,3 +1,4 @@
+import type { Quantity } from '@lekhapal/workbook';
 import { getInclusiveRate, sumTaxes } from '../../accounting/gst';
 import type { TaxableLine } from '../../accounting/hsnAnalysis';
 import type { InvoiceLedgerLine } from '../../accounting/invoiceLedgerLines';
@@ -17,14 +18,14 @@ const COLUMNS = [
   },
   { key: 'hsn', heading: 'HSN/SAC', cellClass: 'code' },
   { key: 'gstRate', heading: 'GST Rate', cellClass: 'number' },
-  { key: 'quantity', heading: 'Quantity', cellClass: 'number bold' },
+  { key: 'quantity', heading: 'Quantity', cellClass: 'right bold' },
   {
     key: 'inclusiveRate',
     heading: 'Rate (Incl.\u00A0of\u00A0Tax)',
     cellClass: 'number',
   },
   { key: 'rate', heading: 'Rate', cellClass: 'number' },
-  { key: 'unit', heading: 'per', cellClass: 'code' },
+  { key: 'unit', heading: 'per', cellClass: '' },
   { key: 'discount', heading: 'Disc.\u00A0%', cellClass: 'number' },
   { key: 'amount', heading: 'Amount', cellClass: 'number bold amount' },
 ] as const;
@@ -35,6 +36,11 @@ type LineValues = Partial<Record<Column['key'], string>> & {
   note?: string | null;
   rowClass?: string;
 };
+
+/** A compound unit such as `Box of 10 Nos` can wrap after its first word. */
+function formatQuantityCell(quantity: Quantity, unit: string | null): string {
+  return quantity ? formatQuantity(quantity, unit).replace(' ', '\u00A0') : '';
+}
 
 function getTaxValues({ hsn, gstRate, amount }: TaxableLine): LineValues {
   return {
@@ -50,7 +56,7 @@ function getItemValues(item: BilledItem): LineValues {
     ...getTaxValues(item),
     description: item.name,
     note: item.description,
-    quantity: quantity ? formatQuantity(quantity, unit) : '',
+    quantity: formatQuantityCell(quantity, unit),
     inclusiveRate: rate
       ? formatAmount(getInclusiveRate(rate, item.gstRate ?? 0))
       : '',
@@ -67,8 +73,8 @@ function getLedgerValues(line: InvoiceLedgerLine): LineValues {
 /** Quantities in different units have no total. */
 function formatTotalQuantity(items: BilledItem[]): string {
   const quantity = sumBy(items, item => item.quantity);
-  return quantity !== 0 && items.every(item => item.unit === items[0].unit)
-    ? formatQuantity(quantity, items[0].unit)
+  return items.length > 0 && items.every(item => item.unit === items[0].unit)
+    ? formatQuantityCell(quantity, items[0].unit)
     : '';
 }
 

@@ -1,20 +1,13 @@
-import { formatPeriod, type Period } from '../../accounting/periods';
+import type { Period } from '../../accounting/periods';
 import { renderConfirmationSheet } from '../../documents/confirmationSheet';
-import { buildFileName } from '../../documents/fileName';
 import { renderPage } from '../../documents/page';
 import { getVoucherNames } from '../../documents/voucher/voucherTitle';
 import type { CompanyContext } from '../companyContext';
-import { type DocumentContext, getDocumentContext } from './documentContext';
+import type { DocumentContext } from './documentContext';
 import { assertPdfRowCount } from './documentError';
 import type { PartyPeriodRequest } from './documentRequest';
-import { formatMessage } from './messageText';
 import { requireParty } from './partyDetails';
-import {
-  describeBalance,
-  getPartyBalance,
-  getPartyStatement,
-  isEmptyBalance,
-} from './partyStatement';
+import { getPartyStatement, prepareBalanceDocument } from './partyStatement';
 import type { PreparedDocument } from './preparedDocument';
 
 async function renderConfirmation(
@@ -46,29 +39,17 @@ async function renderConfirmation(
 }
 
 /** A period that is still running ends today, because a party cannot confirm a future balance. */
-export async function buildPartyConfirmation(
+export function buildPartyConfirmation(
   company: CompanyContext,
   request: PartyPeriodRequest,
 ): Promise<PreparedDocument> {
   const today = company.account.runtime.getToday();
   const { from, to } = request.period;
   const period = { from, to: from <= today ? Math.min(to, today) : to };
-  const context = await getDocumentContext(company);
-  const balance = await getPartyBalance(company, request.ledgerId, period);
-  const headings = [
-    context.i18n.t('documents:titles.confirmation'),
-    balance.name,
-    formatPeriod(period),
-  ];
-  return {
-    fileName: buildFileName(headings, 'pdf'),
-    message: formatMessage(context, [
-      headings,
-      describeBalance(context, balance),
-      [context.i18n.t('documents:message.confirm')],
-    ]),
-    isEmpty: isEmptyBalance(balance),
-    renderHtml: () =>
-      renderConfirmation(company, context, request.ledgerId, period),
-  };
+  return prepareBalanceDocument(
+    company,
+    { ...request, period },
+    context => renderConfirmation(company, context, request.ledgerId, period),
+    [company.account.runtime.i18n.t('documents:message.confirm')],
+  );
 }

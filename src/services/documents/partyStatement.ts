@@ -4,7 +4,6 @@ import { formatPeriod, type Period } from '../../accounting/periods';
 import type { LedgerPeriodBalance } from '../../database/books/balanceQueries';
 import { selectPartyNarrations } from '../../database/books/partyDocumentQueries';
 import { buildFileName } from '../../documents/fileName';
-import type { ReportTable } from '../../documents/reportTable';
 import type { CompanyContext } from '../companyContext';
 import { getLedgerBalances } from '../financial/ledgerBalances';
 import {
@@ -27,7 +26,7 @@ import { renderReportHtml } from './reportDocument';
 import { getPrintConfig } from './storedPrintConfig';
 
 /** Reads no rows, so a message about a long statement is as quick as one about a short statement. */
-export async function getPartyBalance(
+async function getPartyBalance(
   company: CompanyContext,
   ledgerId: string,
   period: Period,
@@ -69,20 +68,7 @@ export async function getPartyStatement(
   return { balance, rows: partyRows };
 }
 
-export async function getPartyStatementTable(
-  company: CompanyContext,
-  ledgerId: string,
-  period: Period,
-): Promise<ReportTable> {
-  const request = { ledgerId, period };
-  return buildStatementTable(
-    company.account.runtime.i18n,
-    request,
-    await getPartyStatement(company, request),
-  );
-}
-
-export function describeBalance(
+function describeBalance(
   { i18n: { t } }: DocumentContext,
   balance: LedgerPeriodBalance,
 ): MessageParagraph {
@@ -96,23 +82,19 @@ export function describeBalance(
   ];
 }
 
-export function isEmptyBalance(balance: LedgerPeriodBalance): boolean {
-  return (
-    balance.openingBalance === 0 &&
-    balance.debitTotal === 0 &&
-    balance.creditTotal === 0
-  );
-}
-
-export async function buildPartyStatement(
+/** The statement and the confirmation share their message, which is the party's balances. */
+export async function prepareBalanceDocument(
   company: CompanyContext,
-  { ledgerId, period }: PartyPeriodRequest,
+  { kind, ledgerId, period }: PartyPeriodRequest,
+  renderHtml: (context: DocumentContext) => Promise<string>,
+  closingParagraph: MessageParagraph = [],
 ): Promise<PreparedDocument> {
   const context = await getDocumentContext(company);
   const balance = await getPartyBalance(company, ledgerId, period);
+  const { name, openingBalance, debitTotal, creditTotal } = balance;
   const headings = [
-    context.i18n.t('documents:titles.statement'),
-    balance.name,
+    context.i18n.t(`documents:titles.${kind}`),
+    name,
     formatPeriod(period),
   ];
   return {
@@ -120,12 +102,22 @@ export async function buildPartyStatement(
     message: formatMessage(context, [
       headings,
       describeBalance(context, balance),
+      closingParagraph,
     ]),
-    isEmpty: isEmptyBalance(balance),
-    renderHtml: async () =>
-      renderReportHtml(
-        context,
-        await getPartyStatementTable(company, ledgerId, period),
-      ),
+    isEmpty: openingBalance === 0 && debitTotal === 0 && creditTotal === 0,
+    renderHtml: () => renderHtml(context),
   };
+}
+
+export function buildPartyStatement(
+  company: CompanyContext,
+  request: PartyPeriodRequest,
+): Promise<PreparedDocument> {
+  return prepareBalanceDocument(company, request, async context => {
+    const statement = await getPartyStatement(company, request);
+    return renderReportHtml(
+      context,
+      buildStatementTable(context.i18n, request, statement),
+    );
+  });
 }
