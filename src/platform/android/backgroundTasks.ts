@@ -1,4 +1,4 @@
-import { AppRegistry } from 'react-native';
+import { AppRegistry, AppState } from 'react-native';
 import BackgroundFetch, {
   type BackgroundFetchConfig,
 } from 'react-native-background-fetch';
@@ -16,6 +16,19 @@ const SYNC_SCHEDULE: BackgroundFetchConfig = {
   stopOnTerminate: false,
 };
 
+function runOnceInForeground(operation: () => void): void {
+  if (AppState.currentState === 'active') {
+    operation();
+    return;
+  }
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      subscription.remove();
+      operation();
+    }
+  });
+}
+
 /** React Native never finishes a headless task that rejects, so every task's errors are caught. */
 export const backgroundTasks: BackgroundTasks = {
   registerSyncTask(task) {
@@ -27,8 +40,15 @@ export const backgroundTasks: BackgroundTasks = {
     BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
       timeout ? BackgroundFetch.finish(taskId) : runJob(taskId),
     );
-    runLoggingErrors('BackgroundFetch.configure', () =>
-      BackgroundFetch.configure(SYNC_SCHEDULE, runJob, BackgroundFetch.finish),
+    // `configure` finishes a running job, and a headless job also evaluates this bundle.
+    runOnceInForeground(() =>
+      runLoggingErrors('BackgroundFetch.configure', () =>
+        BackgroundFetch.configure(
+          SYNC_SCHEDULE,
+          runJob,
+          BackgroundFetch.finish,
+        ),
+      ),
     );
   },
   registerMessageTask(task) {
