@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 
 /** A view that leaves its height to a report's rows while the keyboard is open. It stays mounted. */
 export function HiddenWhileTyping({
   style,
   ...viewProps
 }: ViewProps): ReactElement {
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   return (
     <View {...viewProps} style={[style, isKeyboardVisible && styles.hidden]} />
   );

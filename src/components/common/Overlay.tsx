@@ -1,11 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-} from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { createStyleHook, MIN_TOUCH_SIZE } from '../../theme';
 
 interface OverlayProps {
@@ -22,6 +18,7 @@ export function Overlay({
 }: OverlayProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   return (
     <Modal
       visible
@@ -31,12 +28,14 @@ export function Overlay({
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
+      <View
         style={[
           styles.scrim,
           styles[position],
-          { paddingTop: insets.top + MIN_TOUCH_SIZE },
+          {
+            paddingTop: insets.top + MIN_TOUCH_SIZE,
+            paddingBottom: keyboardHeight,
+          },
         ]}
       >
         <Pressable
@@ -46,7 +45,7 @@ export function Overlay({
           style={StyleSheet.absoluteFill}
         />
         {children}
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { createStyleHook, spacing } from '../../theme';
 import { Header, type HeaderProps } from './Header';
 
@@ -19,15 +20,16 @@ export function Screen({
   ...headerProps
 }: ScreenFrameProps): ReactElement {
   const styles = useStyles();
+  const keyboardHeight = useKeyboardHeight();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+    <View style={[styles.frame, { paddingBottom: keyboardHeight }]}>
       <SafeAreaView style={styles.frame}>
         <Header {...headerProps} />
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         <View style={styles.content}>{children}</View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </SafeAreaView>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
