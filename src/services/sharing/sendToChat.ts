@@ -1,5 +1,6 @@
 import type { ChatTarget, MessagingApp } from '../../platform/messaging';
 import type { AccountContext } from '../accountContext';
+import { getAutoSendTitles } from '../autoSend/chatTitles';
 import type { PreparedDocument } from '../documents/preparedDocument';
 import { beginSharing } from './beginSharing';
 import { getPreferredMessagingApp } from './messagingApp';
@@ -25,7 +26,7 @@ async function getChatTarget(
     app && {
       app,
       mobileNumber: recipient.mobileNumber,
-      autoSendTitles: [recipient.name],
+      autoSendTitles: await getAutoSendTitles(account, recipient),
     }
   );
 }
