@@ -3,6 +3,7 @@ export {
   MILLISECONDS_PER_DAY,
   parseDateText,
 } from './cells/dateCodecs';
+export { parseDecimalText } from './cells/decimalText';
 export { PAISE_PER_RUPEE } from './cells/numberCodecs';
 export * from './driveFile';
 export { MAX_ERROR_COUNT, WorkbookError, type WorkbookIssue } from './issues';
