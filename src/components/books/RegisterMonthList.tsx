@@ -8,6 +8,7 @@ import { ReportList } from '../common/ReportList';
 import { ReportRow } from '../common/ReportRow';
 import { GstFigures } from './GstFigures';
 import { NoVouchers } from './NoVouchers';
+import { PosSubtotal } from './PosSubtotal';
 
 interface RegisterMonthListProps {
   months: RegisterMonth[];
@@ -32,6 +33,7 @@ export function RegisterMonthList({
         onPress={() => onPressMonth(month.period)}
       >
         <GstFigures amounts={month} />
+        <PosSubtotal total={month} />
       </ReportRow>
     );
   }

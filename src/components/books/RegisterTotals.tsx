@@ -4,6 +4,7 @@ import { formatRupees } from '../../accounting/money';
 import type { Register, RegisterKind } from '../../services/books/register';
 import { LabelledValue } from '../common/LabelledValue';
 import { GstFigures } from './GstFigures';
+import { PosSubtotal } from './PosSubtotal';
 
 interface RegisterTotalsProps {
   kind: RegisterKind;
@@ -36,6 +37,7 @@ export function RegisterTotals({
         value={formatRupees(netTotal.totalAmount)}
       />
       <GstFigures amounts={netTotal} />
+      <PosSubtotal total={invoices.total} />
     </>
   );
 }

@@ -10,6 +10,7 @@ import type { VoucherSortKey } from '../../database/books/voucherRowQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { getVoucherPage } from '../../services/books/voucherList';
+import { Badge } from '../common/Badge';
 import { NoMatches } from '../common/NoMatches';
 import { QueryView } from '../common/QueryView';
 import { ReportList } from '../common/ReportList';
@@ -39,6 +40,14 @@ export function VoucherList({
       getVoucherPage(company, filter, order, cursor),
   );
 
+  function openVoucher({ voucherId, posBillId }: ListedVoucher): void {
+    if (posBillId === undefined) {
+      navigation.push('Voucher', { voucherId, ledgerId: filter.ledgerId });
+    } else {
+      navigation.push('PosBill', { billId: posBillId });
+    }
+  }
+
   function renderRow(voucher: ListedVoucher): ReactElement {
     return (
       <ReportRow
@@ -49,14 +58,12 @@ export function VoucherList({
             : formatRupees(voucher.totalAmount)
         }
         amountColor={voucher.cancelled ? 'danger' : 'text'}
-        onPress={() =>
-          navigation.push('Voucher', {
-            voucherId: voucher.voucherId,
-            ledgerId: filter.ledgerId,
-          })
-        }
+        onPress={() => openVoucher(voucher)}
       >
         {showsGst && <GstFigures amounts={voucher} />}
+        {voucher.posBillId !== undefined && (
+          <Badge tone="primary" label={t('books:posTag')} />
+        )}
       </ReportRow>
     );
   }

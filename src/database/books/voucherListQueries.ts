@@ -31,9 +31,10 @@ export interface VoucherAmounts extends GstAmounts {
   totalAmount: Paise;
 }
 
-export interface ListedVoucher
-  extends Omit<VoucherRow, 'change'>, VoucherAmounts {
+export interface ListedVoucher extends VoucherRow, VoucherAmounts {
   cancelled: 0 | 1;
+  /** Set if the row is a POS bill and not a voucher of Tally. */
+  posBillId?: number;
 }
 
 export interface VoucherSums extends VoucherAmounts {
@@ -45,7 +46,11 @@ export interface MonthlyVoucherSums extends VoucherSums {
   /** The first day of the month, as `YYYY-MM-DD`. */
   isoMonthStart: string;
   voucherType: VoucherType;
+  /** Set if the row sums POS bills. */
+  isPos?: 1;
 }
+
+export const MONTH_START = sql`date(date * 86400, 'unixepoch', 'start of month')`;
 
 /** With a ledger, the lookup starts from its entries: the unary plus disables the index on `type`. */
 function buildFilterCondition(
@@ -67,7 +72,7 @@ function buildFilterCondition(
 }
 
 /** Narrows the period to the days from the cursor on, so that a late page costs as much as the first. */
-function getUnreadFilter(
+export function getUnreadFilter(
   filter: VoucherFilter,
   { order, after }: VoucherRange,
 ): VoucherFilter {
@@ -84,18 +89,28 @@ function getUnreadFilter(
   };
 }
 
+/** Continues a WHERE clause with the cursor's condition, ORDER BY and LIMIT. */
+export function buildRangeClauses({
+  order,
+  after,
+  limit,
+}: VoucherRange): SqlFragment {
+  const [direction, comparison] =
+    order === 'oldestFirst' ? [sql`ASC`, sql`>`] : [sql`DESC`, sql`<`];
+  const followsCursor = after
+    ? sql`(+date, number_order, voucher_id) ${comparison} (${after.date}, ${after.numberOrder}, ${after.voucherId})`
+    : sql`1`;
+  return sql`AND ${followsCursor}
+    ORDER BY date ${direction}, number_order ${direction}, voucher_id ${direction}
+    LIMIT ${limit ?? -1}`;
+}
+
 /** Returns vouchers by date, number and id. */
 export function selectListedVouchers(
   reader: SqlReader,
   filter: VoucherFilter,
   range: VoucherRange,
 ): Promise<ListedVoucher[]> {
-  const { order, after, limit } = range;
-  const [direction, comparison] =
-    order === 'oldestFirst' ? [sql`ASC`, sql`>`] : [sql`DESC`, sql`<`];
-  const followsCursor = after
-    ? sql`(+date, number_order, voucher_id) ${comparison} (${after.date}, ${after.numberOrder}, ${after.voucherId})`
-    : sql`1`;
   const matchesFilter = buildFilterCondition(
     getUnreadFilter(filter, range),
     filter.voucherType && [filter.voucherType],
@@ -103,14 +118,12 @@ export function selectListedVouchers(
   return selectRows(
     reader,
     sql`SELECT voucher_id AS voucherId, date, number AS voucherNumber, number_order AS numberOrder,
-      type AS voucherType, type_name AS typeName, reference, narration, cancelled,
+      type AS voucherType, type_name AS typeName, cancelled,
       (SELECT name FROM ledgers WHERE ledger_key = voucher.main_ledger_key) AS particulars,
       total_amount AS totalAmount, taxable_amount AS taxableAmount, cgst_amount AS cgstAmount,
       sgst_amount AS sgstAmount, igst_amount AS igstAmount, cess_amount AS cessAmount
     FROM vouchers AS voucher
-    WHERE ${matchesFilter} AND ${followsCursor}
-    ORDER BY date ${direction}, number_order ${direction}, voucher_id ${direction}
-    LIMIT ${limit ?? -1}`,
+    WHERE ${matchesFilter} ${buildRangeClauses(range)}`,
   );
 }
 
@@ -124,7 +137,7 @@ export function selectMonthlyVoucherSums(
     filter.ledgerId !== undefined || Boolean(filter.searchText);
   return selectRows(
     reader,
-    sql`SELECT date(date * 86400, 'unixepoch', 'start of month') AS isoMonthStart, type AS voucherType,
+    sql`SELECT ${MONTH_START} AS isoMonthStart, type AS voucherType,
       ${needsVoucherRows ? sql`count(*)` : sql`sum(voucher_count)`} AS voucherCount,
       sum(total_amount) AS totalAmount, sum(taxable_amount) AS taxableAmount, sum(cgst_amount) AS cgstAmount,
       sum(sgst_amount) AS sgstAmount, sum(igst_amount) AS igstAmount, sum(cess_amount) AS cessAmount

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../accounting/money';
 import { LedgerFilterChip } from '../../components/books/LedgerFilterChip';
+import { PosSubtotal } from '../../components/books/PosSubtotal';
 import { VoucherList } from '../../components/books/VoucherList';
 import { LabelledValue } from '../../components/common/LabelledValue';
 import { OptionChip } from '../../components/common/OptionChip';
@@ -69,11 +70,14 @@ export function DayBookScreen({ route }: ScreenProps<'DayBook'>): ReactElement {
             filter={filter}
             order={order}
             totals={
-              <LabelledValue
-                isEmphasized
-                label={t('voucherCount', { count: sums.voucherCount })}
-                value={formatRupees(sums.totalAmount)}
-              />
+              <>
+                <LabelledValue
+                  isEmphasized
+                  label={t('voucherCount', { count: sums.voucherCount })}
+                  value={formatRupees(sums.totalAmount)}
+                />
+                <PosSubtotal total={sums} />
+              </>
             }
           />
         )}

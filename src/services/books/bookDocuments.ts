@@ -1,3 +1,4 @@
+import type { i18n as I18n } from 'i18next';
 import { formatBalance } from '../../accounting/money';
 import { formatPeriod, type Period } from '../../accounting/periods';
 import { buildFileName } from '../../documents/fileName';
@@ -28,7 +29,12 @@ import {
   REGISTER_NOTE_TYPES,
   type RegisterKind,
 } from './register';
-import { addVoucherSums, getMonthlyVoucherSums } from './voucherList';
+import {
+  addVoucherSums,
+  getMonthlyVoucherSums,
+  getVoucherTotal,
+  type VoucherTotal,
+} from './voucherList';
 
 interface VoucherListDocument {
   title: string;
@@ -62,6 +68,15 @@ async function prepareVoucherList(
   };
 }
 
+function describePosSubtotal(
+  i18n: I18n,
+  { posSubtotal }: VoucherTotal,
+): string | null {
+  return posSubtotal.voucherCount > 0
+    ? formatAmountLine(i18n.t('books:posSubtotal'), posSubtotal.totalAmount)
+    : null;
+}
+
 export async function buildDayBookDocument(
   company: CompanyContext,
   period: Period,
@@ -69,17 +84,18 @@ export async function buildDayBookDocument(
   const { i18n } = company.account.runtime;
   const rows = await getMonthlyVoucherSums(company, { period });
   const voucherTypes = Array.from(new Set(rows.map(row => row.voucherType)));
+  const typeLines = voucherTypes.map(type =>
+    formatAmountLine(
+      i18n.t(`voucherTypes.${type}`),
+      addVoucherSums(rows.filter(row => row.voucherType === type)).totalAmount,
+    ),
+  );
+  const total = getVoucherTotal(rows);
   return prepareVoucherList(company, {
     title: i18n.t('books:dayBook.title'),
     period,
-    voucherCount: addVoucherSums(rows).voucherCount,
-    summary: voucherTypes.map(type =>
-      formatAmountLine(
-        i18n.t(`voucherTypes.${type}`),
-        addVoucherSums(rows.filter(row => row.voucherType === type))
-          .totalAmount,
-      ),
-    ),
+    voucherCount: total.voucherCount,
+    summary: [...typeLines, describePosSubtotal(i18n, total)],
     getTable: () => getDayBookTable(company, { period }),
   });
 }
@@ -103,6 +119,7 @@ export async function buildRegisterDocument(
         i18n.t(`voucherTypes.${kind}`),
         invoices.total.totalAmount,
       ),
+      describePosSubtotal(i18n, invoices.total),
       formatAmountLine(
         i18n.t(`voucherTypes.${REGISTER_NOTE_TYPES[kind]}`),
         notes.total.totalAmount,

@@ -27,7 +27,11 @@ import {
   REGISTER_NOTE_TYPES,
   type RegisterRequest,
 } from './register';
-import { getAllVouchers, getVoucherSums } from './voucherList';
+import {
+  getAllVouchers,
+  getVoucherSums,
+  type VoucherTotal,
+} from './voucherList';
 
 export const GST_AMOUNT_NAMES = [
   'taxableAmount',
@@ -66,6 +70,19 @@ function createListedVoucherCells(
   );
 }
 
+/** Returns the POS subtotal, if there are POS bills, and then the total that includes it. */
+function getTotalLines(
+  i18n: I18n,
+  label: string,
+  total: VoucherTotal,
+): { label: string; amounts: VoucherAmounts }[] {
+  const posLines =
+    total.posSubtotal.voucherCount > 0
+      ? [{ label: i18n.t('books:posSubtotal'), amounts: total.posSubtotal }]
+      : [];
+  return [...posLines, { label, amounts: total }];
+}
+
 export async function getDayBookTable(
   company: CompanyContext,
   filter: VoucherFilter,
@@ -85,14 +102,14 @@ export async function getDayBookTable(
         createAmountCell(voucher.totalAmount),
       ],
     })),
-    totalRows: [
-      {
+    totalRows: getTotalLines(i18n, i18n.t('columns.total'), sums).map(
+      ({ label, amounts }) => ({
         cells: [
-          ...createLabelCells(i18n.t('columns.total')),
-          createAmountCell(sums.totalAmount),
+          ...createLabelCells(label),
+          createAmountCell(amounts.totalAmount),
         ],
-      },
-    ],
+      }),
+    ),
   };
 }
 
@@ -114,22 +131,21 @@ function createRegisterRow(
 async function getSectionRows(
   company: CompanyContext,
   filter: VoucherFilter & Required<Pick<VoucherFilter, 'voucherType'>>,
-  total: VoucherAmounts,
+  total: VoucherTotal,
 ): Promise<ReportTableRow[]> {
   const { i18n } = company.account.runtime;
   const vouchers = await getAllVouchers(company, filter);
   const label = i18n.t('books:register.sectionTotal', {
     voucherType: i18n.t(`voucherTypes.${filter.voucherType}`),
   });
+  const totalRows = getTotalLines(i18n, label, total).map(line =>
+    createRegisterRow(createLabelCells(line.label), line.amounts, true),
+  );
   return vouchers
     .map(voucher =>
       createRegisterRow(createListedVoucherCells(i18n, voucher), voucher),
     )
-    .concat(
-      vouchers.length > 0
-        ? [createRegisterRow(createLabelCells(label), total, true)]
-        : [],
-    );
+    .concat(vouchers.length > 0 ? totalRows : []);
 }
 
 export async function getRegisterTable(

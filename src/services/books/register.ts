@@ -1,11 +1,18 @@
 import { parseIsoDate } from '../../accounting/dates';
+import { groupBy } from '../../accounting/groupBy';
 import { getMonth, type Period } from '../../accounting/periods';
 import type {
+  MonthlyVoucherSums,
   VoucherFilter,
   VoucherSums,
 } from '../../database/books/voucherListQueries';
 import type { CompanyContext } from '../companyContext';
-import { addVoucherSums, getMonthlyVoucherSums } from './voucherList';
+import {
+  addVoucherSums,
+  getMonthlyVoucherSums,
+  getVoucherTotal,
+  type VoucherTotal,
+} from './voucherList';
 
 /** The type of the notes that reduce each register. */
 export const REGISTER_NOTE_TYPES = {
@@ -19,7 +26,7 @@ export interface RegisterRequest extends Omit<VoucherFilter, 'voucherType'> {
   kind: RegisterKind;
 }
 
-export interface RegisterMonth extends VoucherSums {
+export interface RegisterMonth extends VoucherTotal {
   /** The part of the month that is inside the register's period. */
   period: Period;
 }
@@ -27,7 +34,7 @@ export interface RegisterMonth extends VoucherSums {
 export interface RegisterSection {
   /** The months that have vouchers, oldest first. */
   months: RegisterMonth[];
-  total: VoucherSums;
+  total: VoucherTotal;
 }
 
 export interface Register {
@@ -45,21 +52,36 @@ function getMonthWithin(isoMonthStart: string, period: Period): Period {
   };
 }
 
+function createSection(
+  rows: MonthlyVoucherSums[],
+  period: Period,
+): RegisterSection {
+  const months = Array.from(
+    groupBy(rows, row => row.isoMonthStart),
+    ([isoMonthStart, monthRows]) => ({
+      ...getVoucherTotal(monthRows),
+      period: getMonthWithin(isoMonthStart, period),
+    }),
+  );
+  return {
+    months: months.sort(
+      (first, second) => first.period.from - second.period.from,
+    ),
+    total: getVoucherTotal(rows),
+  };
+}
+
 export async function getRegister(
   company: CompanyContext,
   { kind, ...filter }: RegisterRequest,
 ): Promise<Register> {
   const noteType = REGISTER_NOTE_TYPES[kind];
   const rows = await getMonthlyVoucherSums(company, filter, [kind, noteType]);
-  const [invoices, notes] = [kind, noteType].map(voucherType => {
-    const sectionRows = rows.filter(row => row.voucherType === voucherType);
-    return {
-      months: sectionRows.map(row => ({
-        ...row,
-        period: getMonthWithin(row.isoMonthStart, filter.period),
-      })),
-      total: addVoucherSums(sectionRows),
-    };
-  });
+  const [invoices, notes] = [kind, noteType].map(voucherType =>
+    createSection(
+      rows.filter(row => row.voucherType === voucherType),
+      filter.period,
+    ),
+  );
   return { invoices, notes, netTotal: addVoucherSums(rows, noteType) };
 }

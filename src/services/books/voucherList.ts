@@ -1,6 +1,10 @@
 import type { VoucherType } from '@lekhapal/workbook';
 import { sumBy } from '../../accounting/money';
 import {
+  selectListedBills,
+  selectMonthlyBillSums,
+} from '../../database/account/posVoucherQueries';
+import {
   type ListedVoucher,
   type MonthlyVoucherSums,
   selectListedVouchers,
@@ -15,14 +19,32 @@ import type { VoucherSortKey } from '../../database/books/voucherRowQueries';
 import type { CompanyContext } from '../companyContext';
 import { PAGE_ROW_COUNT } from '../financial/runningRows';
 import type { Page } from '../page';
+import { getBillScope } from '../pos/posCompany';
+import { mergeVoucherLists } from './voucherMerge';
 
-function getVouchers(
+export interface VoucherTotal extends VoucherSums {
+  /** The part of the sums that comes from POS bills. */
+  posSubtotal: VoucherSums;
+}
+
+/** Returns Tally's vouchers together with the POS bills that are not in Tally. */
+async function getVouchers(
   company: CompanyContext,
   filter: VoucherFilter,
   range: VoucherRange,
 ): Promise<ListedVoucher[]> {
-  return company.books.read(reader =>
+  const vouchers = await company.books.read(reader =>
     selectListedVouchers(reader, filter, range),
+  );
+  if (filter.voucherType && filter.voucherType !== 'sales') {
+    return vouchers;
+  }
+  const bills = await company.account.database.read(reader =>
+    selectListedBills(reader, getBillScope(company), filter, range),
+  );
+  return mergeVoucherLists(vouchers, bills, range.order).slice(
+    0,
+    range.limit ?? undefined,
   );
 }
 
@@ -52,14 +74,22 @@ export function getAllVouchers(
   });
 }
 
-export function getMonthlyVoucherSums(
+/** A month's POS bills that are not in Tally have a `sales` row of their own, after Tally's rows. */
+export async function getMonthlyVoucherSums(
   company: CompanyContext,
   filter: Omit<VoucherFilter, 'voucherType'>,
   voucherTypes?: readonly VoucherType[],
 ): Promise<MonthlyVoucherSums[]> {
-  return company.books.read(reader =>
+  const voucherSums = await company.books.read(reader =>
     selectMonthlyVoucherSums(reader, filter, voucherTypes),
   );
+  if (voucherTypes && !voucherTypes.includes('sales')) {
+    return voucherSums;
+  }
+  const billSums = await company.account.database.read(reader =>
+    selectMonthlyBillSums(reader, getBillScope(company), filter),
+  );
+  return voucherSums.concat(billSums);
 }
 
 /** Adds up `rows`. The amounts of `deductedType` are subtracted. */
@@ -83,11 +113,18 @@ export function addVoucherSums(
   };
 }
 
+export function getVoucherTotal(rows: MonthlyVoucherSums[]): VoucherTotal {
+  return {
+    ...addVoucherSums(rows),
+    posSubtotal: addVoucherSums(rows.filter(row => row.isPos)),
+  };
+}
+
 export async function getVoucherSums(
   company: CompanyContext,
   filter: VoucherFilter,
-): Promise<VoucherSums> {
-  return addVoucherSums(
+): Promise<VoucherTotal> {
+  return getVoucherTotal(
     await getMonthlyVoucherSums(
       company,
       filter,

@@ -4,6 +4,7 @@ import {
   buildRegisterDocument,
 } from '../books/bookDocuments';
 import type { CompanyContext } from '../companyContext';
+import { buildBillDocument } from '../pos/billDocument';
 import type { DocumentRequest } from './documentRequest';
 import {
   buildBalanceSheetDocument,
@@ -42,6 +43,8 @@ export function buildDocument(
       return buildPartyOutstanding(company, request);
     case 'voucher':
       return buildWholeVoucher(company, request);
+    case 'posBill':
+      return buildBillDocument(company, request.billId);
     case 'balanceSheet':
       return buildBalanceSheetDocument(company, request);
     case 'profitAndLoss':

@@ -5,6 +5,7 @@ export interface PartyVouchersRequest {
   kind: 'partyVouchers';
   ledgerId: string;
   voucherIds: string[];
+  posBillIds?: number[];
 }
 
 export interface PartyPeriodRequest {
@@ -29,6 +30,11 @@ export interface VoucherRequest {
   voucherId: string;
 }
 
+export interface PosBillRequest {
+  kind: 'posBill';
+  billId: number;
+}
+
 export interface CompanyPeriodRequest {
   kind:
     | 'balanceSheet'
@@ -50,7 +56,10 @@ export interface CompanyOutstandingRequest {
 
 /** A document that can show any of the company's data. */
 export type OwnerDocumentRequest =
-  VoucherRequest | CompanyPeriodRequest | CompanyOutstandingRequest;
+  | VoucherRequest
+  | PosBillRequest
+  | CompanyPeriodRequest
+  | CompanyOutstandingRequest;
 
 /** Plain JSON, because the share queue stores a request and builds its document later. */
 export type DocumentRequest = PartyDocumentRequest | OwnerDocumentRequest;

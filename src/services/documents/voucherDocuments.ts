@@ -11,6 +11,7 @@ import {
 } from '../../documents/voucher/printableVoucher';
 import { getVoucherNames } from '../../documents/voucher/voucherTitle';
 import type { CompanyContext } from '../companyContext';
+import { getPartyBillInvoices } from '../pos/billInvoice';
 import { getVoucherDetail } from '../vouchers/voucherDetail';
 import { type DocumentContext, getDocumentContext } from './documentContext';
 import { assertPdfRowCount, requireFound } from './documentError';
@@ -76,7 +77,7 @@ export async function buildWholeVoucher(
 /** Leaves out a voucher that a sync has deleted, or moved to another party, since the request. */
 export async function buildPartyVouchers(
   company: CompanyContext,
-  { ledgerId, voucherIds }: PartyVouchersRequest,
+  { ledgerId, voucherIds, posBillIds = [] }: PartyVouchersRequest,
 ): Promise<PreparedDocument> {
   const context = await getDocumentContext(company);
   const vouchers: PrintableVoucher[] = [];
@@ -87,8 +88,11 @@ export async function buildPartyVouchers(
       vouchers.push(convertToPrintable(partyVoucher));
     }
   }
-  if (voucherIds.length > 0) {
-    requireFound(context.i18n, vouchers[0]);
+  const vouchersByDate = vouchers
+    .concat(await getPartyBillInvoices(company, ledgerId, posBillIds))
+    .sort((first, second) => first.date - second.date);
+  if (voucherIds.length + posBillIds.length > 0) {
+    requireFound(context.i18n, vouchersByDate[0]);
   }
-  return prepareVoucherDocument(context, vouchers);
+  return prepareVoucherDocument(context, vouchersByDate);
 }

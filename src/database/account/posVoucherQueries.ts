@@ -1,0 +1,126 @@
+import type { EpochDay } from '@lekhapal/workbook';
+import type { MatchableBill } from '../../accounting/pos/tallyMatch';
+import type { SqlReader } from '../../platform/sqlite';
+import type { PartyVoucherFilter } from '../books/partyVoucherQueries';
+import {
+  buildRangeClauses,
+  getUnreadFilter,
+  type ListedVoucher,
+  MONTH_START,
+  type MonthlyVoucherSums,
+  type VoucherFilter,
+  type VoucherRange,
+} from '../books/voucherListQueries';
+import { selectRows, sql, type SqlFragment } from '../sqlFragment';
+import { type BillScope, buildBillSearchCondition } from './posBillQueries';
+
+/** `unlinked` selects the bills that are not in Tally. */
+export type BillSelection = 'all' | 'unlinked' | { billId: number };
+
+export interface LinkableBill extends MatchableBill {
+  tallyWorkbookId: string | null;
+  tallyVoucherId: string | null;
+}
+
+/** A bill that is in Tally is left out, because its voucher is listed instead. */
+function buildPendingCondition(
+  companyId: string,
+  { period, ledgerId }: VoucherFilter,
+): SqlFragment {
+  return sql`company_id = ${companyId} AND date BETWEEN ${period.from} AND ${period.to}
+    AND status <> 'draft' AND tally_voucher_id IS NULL
+    AND ${ledgerId === undefined ? sql`1` : sql`party_ledger_id = ${ledgerId}`}`;
+}
+
+function buildFilterCondition(
+  scope: BillScope,
+  filter: VoucherFilter,
+): SqlFragment {
+  return sql`${buildPendingCondition(scope.companyId, filter)}
+    AND ${buildBillSearchCondition(scope, filter.searchText)}`;
+}
+
+/** Passes each amount of a bill, which is 0 for a cancelled one, through `wrapAmount`. */
+function buildAmountColumns(
+  wrapAmount: (amount: SqlFragment) => SqlFragment,
+): SqlFragment {
+  const buildColumn = (column: SqlFragment): SqlFragment =>
+    wrapAmount(sql`${column} * (status = 'saved')`);
+  return sql`${buildColumn(sql`total_amount`)} AS totalAmount, ${buildColumn(sql`taxable_amount`)} AS taxableAmount,
+    ${buildColumn(sql`cgst_amount`)} AS cgstAmount, ${buildColumn(sql`sgst_amount`)} AS sgstAmount,
+    ${buildColumn(sql`igst_amount`)} AS igstAmount, 0 AS cessAmount`;
+}
+
+/** The counterpart of `selectListedVouchers` for POS bills. */
+export function selectListedBills(
+  reader: SqlReader,
+  scope: BillScope,
+  filter: VoucherFilter,
+  range: VoucherRange,
+): Promise<ListedVoucher[]> {
+  return selectRows(
+    reader,
+    sql`SELECT bill_id AS posBillId, voucher_id AS voucherId, date, number AS voucherNumber,
+      number_order AS numberOrder, 'sales' AS voucherType, 'POS Sales' AS typeName, status = 'cancelled' AS cancelled,
+      coalesce(customer_name, ${scope.walkInLabel}) AS particulars, ${buildAmountColumns(amount => amount)}
+    FROM (SELECT *, 'lekhapal:pos:' || bill_id AS voucher_id FROM pos_bills)
+    WHERE ${buildFilterCondition(scope, getUnreadFilter(filter, range))} ${buildRangeClauses(range)}`,
+  );
+}
+
+/** The counterpart of `selectMonthlyVoucherSums`. It sums by day first, which needs no sorting. */
+export function selectMonthlyBillSums(
+  reader: SqlReader,
+  scope: BillScope,
+  filter: VoucherFilter,
+): Promise<MonthlyVoucherSums[]> {
+  return selectRows(
+    reader,
+    sql`SELECT ${MONTH_START} AS isoMonthStart, 'sales' AS voucherType, sum(billCount) AS voucherCount,
+      sum(totalAmount) AS totalAmount, 1 AS isPos, sum(taxableAmount) AS taxableAmount,
+      sum(cgstAmount) AS cgstAmount, sum(sgstAmount) AS sgstAmount, sum(igstAmount) AS igstAmount, 0 AS cessAmount
+    FROM (
+      SELECT date, count(*) AS billCount, ${buildAmountColumns(amount => sql`sum(${amount})`)}
+      FROM pos_bills WHERE ${buildFilterCondition(scope, filter)} GROUP BY date
+    )
+    GROUP BY isoMonthStart`,
+  );
+}
+
+/** The counterpart of `selectPartyVouchers`: the party's saved bills, oldest first. */
+export async function selectPartyBills(
+  reader: SqlReader,
+  companyId: string,
+  filter: PartyVoucherFilter,
+): Promise<{ billId: number; date: EpochDay }[]> {
+  const rows = await selectRows<{ billId: number; date: EpochDay }>(
+    reader,
+    sql`SELECT bill_id AS billId, date FROM pos_bills
+    WHERE ${buildPendingCondition(companyId, filter)} AND status = 'saved'
+    ORDER BY date DESC, number_order DESC LIMIT ${filter.isLatestOnly ? 1 : -1}`,
+  );
+  return rows.reverse();
+}
+
+function buildSelectionCondition(selection: BillSelection): SqlFragment {
+  if (typeof selection === 'object') {
+    return sql`bill_id = ${selection.billId}`;
+  }
+  return selection === 'unlinked' ? sql`tally_voucher_id IS NULL` : sql`1`;
+}
+
+/** Returns the selected bills other than drafts, by date. */
+export function selectLinkableBills(
+  reader: SqlReader,
+  companyId: string,
+  selection: BillSelection,
+): Promise<LinkableBill[]> {
+  return selectRows(
+    reader,
+    sql`SELECT bill_id AS billId, number, date, total_amount AS totalAmount,
+      tally_workbook_id AS tallyWorkbookId, tally_voucher_id AS tallyVoucherId
+    FROM pos_bills
+    WHERE company_id = ${companyId} AND status <> 'draft' AND ${buildSelectionCondition(selection)}
+    ORDER BY date`,
+  );
+}
