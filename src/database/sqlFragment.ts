@@ -26,13 +26,14 @@ export function sql(
   texts: TemplateStringsArray,
   ...values: (SqlFragment | string | number)[]
 ): SqlFragment {
-  const result = createRawSql(texts[0]);
-  values.forEach((value, index) => {
-    const fragment = convertToFragment(value);
-    result.text += fragment.text + texts[index + 1];
-    result.parameters.push(...fragment.parameters);
-  });
-  return result;
+  let text = texts[0];
+  const parameters: SqlValue[] = [];
+  for (let index = 0; index < values.length; index++) {
+    const fragment = convertToFragment(values[index]);
+    text += fragment.text + texts[index + 1];
+    parameters.push(...fragment.parameters);
+  }
+  return { text, parameters };
 }
 
 /** Returns the content of an `IN (…)` list. */

@@ -6,7 +6,7 @@ import { formatVoucherType } from '../../services/financial/tableParts';
 /** Returns the left side of a voucher's row in a statement or an item's movement. */
 export function describeVoucherRow(
   i18n: I18n,
-  row: Omit<VoucherRow, 'change'>,
+  row: VoucherRow,
 ): { title: string; subtitle: string } {
   const voucherType = formatVoucherType(i18n, row);
   return {

@@ -13,9 +13,9 @@ export type StatementAudience = 'owner' | 'party';
 const IS_IMPERSONAL = sql`(other_ledger.role IN ('cash', 'bank', 'tax')
   OR other_ledger.nature IN ('income', 'expense'))`;
 
-const MAIN_LEDGER_NAME = sql`(SELECT name FROM ledgers WHERE ledger_key = voucher.main_ledger_key)`;
+const MAIN_LEDGER_NAME = sql`(SELECT name FROM ledgers WHERE ledger_key = page.main_ledger_key)`;
 
-const IS_INVOICE = sql`voucher.type IN (${joinValues(VOUCHER_TYPES.filter(isInvoiceType))})`;
+const IS_INVOICE = sql`page.type IN (${joinValues(VOUCHER_TYPES.filter(isInvoiceType))})`;
 
 /** Names the ledger of the largest entry on the opposite side. */
 function buildOppositeLedgerName(
@@ -43,7 +43,7 @@ function buildParticulars(
     return oppositeLedgerName;
   }
   return sql`CASE
-    WHEN voucher.main_ledger_key <> ${ledgerKey} AND ${isCashOrBankRole(role) ? sql`1` : IS_INVOICE}
+    WHEN page.main_ledger_key <> ${ledgerKey} AND ${isCashOrBankRole(role) ? sql`1` : IS_INVOICE}
     THEN ${MAIN_LEDGER_NAME} ELSE ${oppositeLedgerName}
   END`;
 }

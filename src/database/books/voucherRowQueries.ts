@@ -15,7 +15,7 @@ export interface LineSource {
   amount: SqlFragment;
   /** Named aggregates over a voucher's lines. */
   sumColumns: SqlFragment;
-  /** `particulars` and the report's own columns, over `voucher` and the `sumColumns` of `page`. */
+  /** `particulars` and the report's own columns, over the voucher's columns and `sumColumns` in `page`. */
   resultColumns: SqlFragment;
   /** Returns the sum of `change` over all lines before `date`. */
   buildTotalBefore(date: SqlFragment): SqlFragment;
@@ -37,10 +37,7 @@ export interface VoucherRow extends VoucherSortKey {
   voucherNumber: string;
   voucherType: VoucherType;
   typeName: string | null;
-  reference: string | null;
-  narration: string | null;
   particulars: string | null;
-  change: number;
 }
 
 interface RowRange {
@@ -95,17 +92,15 @@ export function selectVoucherRows<Row extends VoucherRow>(
     : sql`line.date BETWEEN ${filter.period.from} AND ${filter.period.to}`;
   return selectRows(
     reader,
-    sql`SELECT page.change AS change, voucher.date, voucher.number_order AS numberOrder,
-      voucher.voucher_id AS voucherId, voucher.number AS voucherNumber, voucher.type AS voucherType,
-      voucher.type_name AS typeName, voucher.reference, voucher.narration,
-      ${source.resultColumns}
+    sql`SELECT date, number_order AS numberOrder, voucher_id AS voucherId, number AS voucherNumber,
+      type AS voucherType, type_name AS typeName, ${source.resultColumns}
     FROM (
-      SELECT line.voucher_key, sum(${source.change}) AS change, ${source.sumColumns}
+      SELECT line.date AS date, line.voucher_key AS voucher_key, voucher_id, number, number_order,
+        type, type_name, main_ledger_key, ${source.sumColumns}
       ${buildVoucherGroups(source, filter, rangeCondition)}
-      ORDER BY line.date, voucher.number_order, voucher.voucher_id LIMIT ${range?.limit ?? -1}
+      ORDER BY line.date, number_order, voucher_id LIMIT ${range?.limit ?? -1}
     ) AS page
-    CROSS JOIN vouchers AS voucher ON voucher.voucher_key = page.voucher_key
-    ORDER BY voucher.date, voucher.number_order, voucher.voucher_id`,
+    ORDER BY date, number_order, voucher_id`,
   );
 }
 

@@ -122,7 +122,7 @@ describe("a party's Ledger Statement", () => {
 
     fireEvent.press(screen.getByText('Open bills'));
 
-    expect(await screen.findByText('As of 31-May-26')).toBeOnTheScreen();
+    expect(await screen.findByText('As of: 31-May-26')).toBeOnTheScreen();
   });
 
   it('names no other party when shared', async () => {

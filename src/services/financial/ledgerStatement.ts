@@ -50,11 +50,12 @@ async function readBalance(
 function createRowQuery(
   request: StatementRequest,
   balance: LedgerPeriodBalance,
-): RunningRowQuery {
+): RunningRowQuery<StatementRow> {
   return {
     source: createLedgerLineSource(balance, request.audience ?? 'owner'),
     filter: request,
     openingBalance: balance.openingBalance,
+    getChange: row => row.amount,
   };
 }
 

@@ -9,7 +9,8 @@ import {
 import type { SqlReader } from '../../platform/sqlite';
 import type { Page } from '../page';
 
-export const PAGE_ROW_COUNT = 30;
+/** About two screens of rows. */
+export const PAGE_ROW_COUNT = 20;
 
 /** `runningBalance` also counts the rows that a filter hides. */
 export interface RunningRow extends VoucherRow {
@@ -18,30 +19,33 @@ export interface RunningRow extends VoucherRow {
 
 export type RowCursor = VoucherSortKey & Pick<RunningRow, 'runningBalance'>;
 
-export interface RunningRowQuery {
+export interface RunningRowQuery<Row> {
   source: LineSource;
   filter: VoucherRowFilter;
   openingBalance: number;
+  /** Returns the sum of `source.change` for a row. */
+  getChange(row: Row): number;
 }
 
 export function hidesRows(filter: VoucherRowFilter): boolean {
   return Boolean(filter.searchText || filter.voucherType);
 }
 
-function assignRunningBalances(
-  rows: RunningRow[],
+function assignRunningBalances<Row extends RunningRow>(
+  rows: Row[],
   initialBalance: number,
+  getChange: (row: Row) => number,
 ): void {
   let runningBalance = initialBalance;
   for (const row of rows) {
-    runningBalance += row.change;
+    runningBalance += getChange(row);
     row.runningBalance = runningBalance;
   }
 }
 
 export async function readRowPage<Row extends RunningRow>(
   reader: SqlReader,
-  { source, filter, openingBalance }: RunningRowQuery,
+  { source, filter, openingBalance, getChange }: RunningRowQuery<Row>,
   cursor: RowCursor | null,
 ): Promise<Page<Row, RowCursor>> {
   // The extra row shows whether another page follows.
@@ -61,7 +65,11 @@ export async function readRowPage<Row extends RunningRow>(
       row.runningBalance = openingBalance + totals[index];
     });
   } else {
-    assignRunningBalances(rows, cursor?.runningBalance ?? openingBalance);
+    assignRunningBalances(
+      rows,
+      cursor?.runningBalance ?? openingBalance,
+      getChange,
+    );
   }
   const hasNextPage = selectedRows.length > rows.length;
   return { rows, nextCursor: hasNextPage ? rows[rows.length - 1] : null };
@@ -69,12 +77,12 @@ export async function readRowPage<Row extends RunningRow>(
 
 export async function readAllRows<Row extends RunningRow>(
   reader: SqlReader,
-  { source, filter, openingBalance }: RunningRowQuery,
+  { source, filter, openingBalance, getChange }: RunningRowQuery<Row>,
 ): Promise<Row[]> {
   const rows = await selectVoucherRows<Row>(reader, source, {
     period: filter.period,
   });
-  assignRunningBalances(rows, openingBalance);
+  assignRunningBalances(rows, openingBalance, getChange);
   if (!hidesRows(filter)) {
     return rows;
   }

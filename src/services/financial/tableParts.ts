@@ -55,10 +55,7 @@ export function getVoucherHeadings(i18n: I18n): string[] {
 }
 
 /** Returns the cells under `getVoucherHeadings`. */
-export function createVoucherCells(
-  i18n: I18n,
-  row: Omit<VoucherRow, 'change'>,
-): ReportCell[] {
+export function createVoucherCells(i18n: I18n, row: VoucherRow): ReportCell[] {
   return [
     { kind: 'date', value: row.date },
     row.particulars ?? formatVoucherType(i18n, row),

@@ -1,6 +1,8 @@
 import { QUANTITY_SCALE } from '@lekhapal/workbook';
+import { openTestCompany } from '../../../test/openTestCompany';
 import { openJournal } from '../../../test/reportFigures';
 import { parseIsoDate } from '../../accounting/dates';
+import { generateBooks } from '../../demo/generateBooks';
 import { getItemBalances } from './itemBalances';
 
 function moveBolts(date, type, quantity, amount, stockEffect = {}) {
@@ -88,6 +90,24 @@ describe('average cost', () => {
     const vouchers = [moveBolts('2026-04-02', 'sales', 22, 2200)];
 
     expect(await getClosingStock({ vouchers }, '2026-04-02')).toEqual([-22, 0]);
+  });
+
+  it("equals the sample generator's own valuation after three years", async () => {
+    const today = parseIsoDate('2026-09-15');
+    const books = generateBooks({
+      seed: 7,
+      today,
+      voucherCount: 1000,
+      yearCount: 3,
+    });
+    const expected = books.stockBalances.filter(({ date }) => date === today);
+    const company = await openTestCompany({ ...books, stockBalances: [] });
+
+    const items = await getItemBalances(company, today);
+
+    expect(
+      new Map(items.map(item => [item.itemId, item.closingValue])),
+    ).toEqual(new Map(expected.map(item => [item.itemId, item.value])));
   });
 
   it('ignores a cancelled voucher', async () => {

@@ -66,11 +66,12 @@ async function readBalance(
 function createRowQuery(
   request: ItemMovementRequest,
   balance: ItemPeriodBalance,
-): RunningRowQuery {
+): RunningRowQuery<ItemMovementRow> {
   return {
     source: createItemLineSource(request.itemId),
     filter: request,
     openingBalance: balance.openingQuantity,
+    getChange: row => row.inwardQuantity - row.outwardQuantity,
   };
 }
 
