@@ -33,7 +33,7 @@ function HtmlView({ html, accessibilityLabel }: HtmlViewProps): ReactElement {
     >
       <iframe
         title={accessibilityLabel}
-        sandbox=""
+        sandbox="allow-same-origin"
         srcDoc={html}
         style={frameStyle}
       />
