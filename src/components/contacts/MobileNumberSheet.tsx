@@ -1,20 +1,12 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSuccessToast } from '../../hooks/toasts';
-import { useAction } from '../../hooks/useAction';
 import { useCompany } from '../../hooks/useCompany';
 import {
   type LedgerContact,
   setMobileOverride,
 } from '../../services/contacts/ledgerContact';
-import { getTypedDigits } from '../../services/contacts/mobileNumberFormat';
-import { createMobileNumberSchema } from '../../services/contacts/mobileNumberSchema';
-import { BottomSheet } from '../common/BottomSheet';
-import { Button } from '../common/Button';
-import { DiscardChangesDialog } from '../common/DiscardChangesDialog';
-import { FormTextField } from '../common/FormTextField';
+import { MobileNumberFormSheet } from './MobileNumberFormSheet';
 
 interface MobileNumberSheetProps {
   contact: LedgerContact;
@@ -29,50 +21,22 @@ export function MobileNumberSheet({
   onSaved,
   onClose,
 }: MobileNumberSheetProps): ReactElement {
-  const { t, i18n } = useTranslation(['masters', 'common']);
+  const { t } = useTranslation('masters');
   const company = useCompany();
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const { control, handleSubmit, formState } = useForm({
-    mode: 'onChange',
-    resolver: yupResolver(createMobileNumberSchema(i18n)),
-    defaultValues: {
-      mobileNumber: getTypedDigits(contact.mobileNumbers[0] ?? ''),
-    },
-  });
-  const save = useAction(
-    handleSubmit(async ({ mobileNumber }) => {
-      await setMobileOverride(company, contact.ledgerId, mobileNumber);
-      showSuccessToast(t('mobile.saved'));
-      onSaved(mobileNumber);
-    }),
-  );
+
+  async function saveOverride(mobileNumber: string): Promise<void> {
+    await setMobileOverride(company, contact.ledgerId, mobileNumber);
+    showSuccessToast(t('mobile.saved'));
+    onSaved(mobileNumber);
+  }
 
   return (
-    <BottomSheet
+    <MobileNumberFormSheet
       title={contact.name}
-      onClose={formState.isDirty ? () => setIsConfirmingClose(true) : onClose}
-    >
-      <FormTextField
-        autoFocus
-        control={control}
-        name="mobileNumber"
-        inputMode="tel"
-        label={t('mobile.label')}
-        hint={t('mobile.hint')}
-        onSubmitEditing={() => save.run()}
-      />
-      <Button
-        label={t('common:save')}
-        isDisabled={!formState.isValid}
-        isLoading={save.isRunning}
-        onPress={save.run}
-      />
-      {isConfirmingClose && (
-        <DiscardChangesDialog
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingClose(false)}
-        />
-      )}
-    </BottomSheet>
+      hint={t('mobile.hint')}
+      mobileNumber={contact.mobileNumbers[0]}
+      onSubmit={saveOverride}
+      onClose={onClose}
+    />
   );
 }
