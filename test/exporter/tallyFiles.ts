@@ -1,9 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { parseWorkbook } from '@lekhapal/workbook';
+import { parseWorkbook, QUANTITY_SCALE } from '@lekhapal/workbook';
 import { renderObject } from '../../dev/tally/tallyXml';
 import { buildWorkbook } from '../../exporter/src/conversion/buildWorkbook';
-import { convertBooks } from '../../exporter/src/conversion/convertBooks';
+import { loadSheets } from '../../exporter/src/conversion/compressedSheets';
 import { readXmlFiles } from '../../exporter/src/files/readXmlFiles';
 import { parseIsoDate } from '../../src/accounting/dates';
 import { runInTemporaryDirectory } from './temporaryDirectory';
@@ -99,9 +99,11 @@ export function convertFiles(contents, options = {}) {
       reportWarning: warning => warnings.push(warning),
       ...options,
     });
-    const conversion = convertBooks(records, parseIsoDate('2026-09-15'));
-    const { books } = parseWorkbook(buildWorkbook(conversion.books, 0).sheets);
-    return { ...books, warnings: [...warnings, ...conversion.warnings] };
+    const workbook = buildWorkbook(records, Date.parse('2026-09-15'));
+    const { books } = parseWorkbook(
+      loadSheets(workbook.sheets, Object.keys(workbook.sheets)),
+    );
+    return { ...books, warnings: [...warnings, ...workbook.warnings] };
   });
 }
 
@@ -116,4 +118,23 @@ export async function convertVoucher(...objects) {
 
 export function findByName(masters, name) {
   return masters.find(master => master.name === name);
+}
+
+/** A voucher with only item lines, on `day` of April 2026. */
+export function renderMovement(typeName, day, ...lines) {
+  return renderVoucher(typeName, {
+    DATE: `202604${day}`,
+    ALLINVENTORYENTRIES: lines,
+  });
+}
+
+/** Returns `direction quantity value` for each line, in row order. */
+export async function listStockEffects(...objects) {
+  const { vouchers } = await convertObjects(...objects);
+  return vouchers
+    .flatMap(voucher => voucher.inventoryLines)
+    .map(
+      line =>
+        `${line.direction} ${line.stockQuantity / QUANTITY_SCALE} ${line.stockValue / 100}`,
+    );
 }

@@ -1,10 +1,8 @@
-import type { Books } from '@lekhapal/workbook';
-import { formatTimestamp, getLocalDate } from '../../../src/accounting/dates';
+import { formatTimestamp } from '../../../src/accounting/dates';
 import {
   buildWorkbook,
   type ExportedWorkbook,
 } from '../conversion/buildWorkbook';
-import { convertBooks } from '../conversion/convertBooks';
 import type { ExporterDependencies } from '../dependencies';
 import { writeWorkbookFile } from '../files/writeWorkbookFile';
 import { connectToGoogle } from '../google/connection';
@@ -42,27 +40,13 @@ export async function openDestination(
     });
 }
 
-function convertRecords(
-  records: CompanyRecords,
-  dependencies: ExporterDependencies,
-): Books {
-  const { books, warnings } = convertBooks(
-    records,
-    getLocalDate(dependencies.getTimestamp()),
-  );
-  warnings.forEach(warning => reportWarning(dependencies, warning));
-  return books;
-}
-
-/** Chains the stages, so that each one's input can be freed while the next runs. */
 export async function exportCompany(
-  readRecords: () => Promise<CompanyRecords>,
+  records: CompanyRecords,
   writeWorkbook: Destination,
   dependencies: ExporterDependencies,
 ): Promise<void> {
-  const workbook = await readRecords()
-    .then(records => convertRecords(records, dependencies))
-    .then(books => buildWorkbook(books, dependencies.getTimestamp()));
+  const workbook = buildWorkbook(records, dependencies.getTimestamp());
+  workbook.warnings.forEach(warning => reportWarning(dependencies, warning));
   const result = await writeWorkbook(workbook);
   dependencies.logger.info(
     `${workbook.company.name}: ${result} Vouchers: ${workbook.voucherCount}. (${formatTimestamp(dependencies.getTimestamp())})`,

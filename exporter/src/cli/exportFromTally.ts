@@ -69,7 +69,7 @@ export async function exportOpenCompanies(
     try {
       checkWorkbookIsUnshared(company, companies, options.booksFrom);
       await exportCompany(
-        () => readCompany(company, readOptions),
+        await readCompany(company, readOptions),
         destination,
         dependencies,
       );

@@ -27,9 +27,10 @@ async function exportFromFiles(
     reportProgress: (message: string) => dependencies.logger.info(message),
     reportWarning: (message: string) => reportWarning(dependencies, message),
   };
+  const destination = await openDestination(options, dependencies);
   await exportCompany(
-    () => readXmlFiles(filesOptions),
-    await openDestination(options, dependencies),
+    await readXmlFiles(filesOptions),
+    destination,
     dependencies,
   );
 }

@@ -1,41 +1,25 @@
 import type { LedgerBalance, StockBalance } from '@lekhapal/workbook';
-import type { CompanyRecords, LedgerRecord } from '../records/types';
+import type { BalanceRecords } from '../records/types';
 import type { ConversionContext } from './context';
 import { isUnderGroup } from './ledgers';
 import { getMasterId } from './masterIndex';
 import { convertQuantity } from './stockMasters';
 
-/** Tally revalues a ledger with foreign amounts and the app does not, so their balances cannot be compared. */
-function findForeignLedgers(
-  { vouchers, balances }: CompanyRecords,
-  { ledgers }: ConversionContext,
-): Set<LedgerRecord | undefined> {
-  const names = [
-    ...ledgers.masters
-      .filter(ledger => ledger.isForeign)
-      .map(ledger => ledger.name),
-    ...balances.ledgers
-      .filter(balance => balance.isForeign)
-      .map(balance => balance.name),
-    ...vouchers
-      .flatMap(voucher => voucher.entries.filter(entry => entry.isForeign))
-      .map(entry => entry.ledgerName),
-  ];
-  return new Set(names.map(name => ledgers.findMaster(name)));
-}
-
-/** A Stock-in-Hand ledger has only the closing values entered in Tally, because the app values stock by its rows. */
+/**
+ * Omits a ledger with foreign amounts, which Tally revalues and the app does not. A Stock-in-Hand ledger
+ * has only the closing values entered in Tally, because the app values stock by its rows.
+ */
 export function convertLedgerBalances(
-  records: CompanyRecords,
+  balances: BalanceRecords,
   context: ConversionContext,
 ): LedgerBalance[] {
-  const foreignLedgers = findForeignLedgers(records, context);
-  const closingBalances = records.balances.ledgers.flatMap(
-    ({ name, date, amount }) => {
+  const closingBalances = balances.ledgers.flatMap(
+    ({ name, date, amount, isForeign }) => {
       const ledger = context.ledgers.findMaster(name);
       const isComparable =
         ledger &&
-        !foreignLedgers.has(ledger) &&
+        !ledger.isForeign &&
+        !isForeign &&
         !isUnderGroup(ledger, 'Stock-in-Hand', context);
       return isComparable
         ? [{ ledgerId: getMasterId(ledger), date, amount }]
@@ -57,7 +41,7 @@ export function convertLedgerBalances(
 }
 
 export function convertStockBalances(
-  { balances }: CompanyRecords,
+  balances: BalanceRecords,
   context: ConversionContext,
 ): StockBalance[] {
   return balances.stockItems.flatMap(({ name, date, quantityText, value }) => {

@@ -1,88 +1,88 @@
 import { randomUUID } from 'node:crypto';
 import {
-  type Books,
   type Company,
+  createManifestRows,
   type ExportStatus,
-  getKnownIds,
-  getWorkbookLayout,
-  parseBalances,
-  parseCompany,
-  parseMasters,
-  parsePartition,
-  serializeBooks,
-  WorkbookError,
-  type WorkbookIssue,
+  getPartitionName,
+  type ManifestRow,
+  serializeBalances,
+  serializeCompany,
+  serializeManifest,
+  serializeMasters,
+  serializePartition,
   type WorkbookSheets,
 } from '@lekhapal/workbook';
-import { ExportError } from '../exportError';
+import { getLocalDate } from '../../../src/accounting/dates';
+import type { CompanyRecords } from '../records/types';
+import { type CompressedSheets, compressSheets } from './compressedSheets';
+import { convertBooks } from './convertBooks';
+import { validateSheets } from './validateSheets';
 
 export interface ExportedWorkbook {
   company: Company;
   exportStatus: Required<ExportStatus>;
-  sheets: WorkbookSheets;
+  /** Company first and Manifest last. */
+  sheets: CompressedSheets;
+  manifestRows: ManifestRow[];
   voucherCount: number;
+  warnings: string[];
 }
 
-/** Parses one partition at a time, so that no second copy of the books is in memory. */
-function validateSheets(sheets: WorkbookSheets): void {
-  const { masters } = parseMasters(sheets);
-  const knownIds = getKnownIds(masters);
-  parseCompany(sheets, masters.stockItems.length > 0);
-  parseBalances(sheets, knownIds);
-  const voucherIds = new Set<string>();
-  for (const { name } of getWorkbookLayout(Object.keys(sheets)).partitions) {
-    parsePartition(sheets, name, knownIds, voucherIds);
-  }
+type WorkbookPart = Pick<ExportedWorkbook, 'sheets' | 'manifestRows'>;
+
+function createPart(sheets: WorkbookSheets): WorkbookPart {
+  return {
+    sheets: compressSheets(sheets),
+    manifestRows: createManifestRows(sheets),
+  };
 }
 
-/** Names the voucher or master of the issue's row, because the accountant never sees the refused sheets. */
-function describeIssue(
-  { code, sheet = '', row = 0, column, value, limit }: WorkbookIssue,
-  sheets: WorkbookSheets,
-  books: Books,
-): string {
-  const id = sheets[sheet]?.[row - 1]?.[0];
-  const voucher = books.vouchers.find(candidate => candidate.id === id);
-  const master = [...books.ledgers, ...books.stockItems].find(
-    candidate => candidate.id === id,
-  );
-  const subject = voucher
-    ? `${voucher.typeName} ${voucher.number}`
-    : master?.name;
-  const location = [sheet, subject, column, value && `"${value}"`]
-    .filter(Boolean)
-    .join(', ');
-  return `${location}: Lekhapal cannot accept this (${code}${limit === undefined ? '' : `, limit ${limit}`}).`;
-}
-
-/** Serializes `books` and checks the result with the app's parser, so that no export breaks the phone's sync. */
+/** Converts and serializes one company, as of `timestamp`. */
 export function buildWorkbook(
-  books: Books,
+  records: CompanyRecords,
   timestamp: number,
 ): ExportedWorkbook {
+  const partitions: WorkbookPart[] = [];
+  let voucherCount = 0;
+  const { company, masters, balances, warnings } = convertBooks(
+    records,
+    getLocalDate(timestamp),
+    vouchers => {
+      partitions.push(
+        createPart(
+          serializePartition(getPartitionName(vouchers[0].date), vouchers),
+        ),
+      );
+      voucherCount += vouchers.length;
+    },
+  );
+  if (partitions.length === 0) {
+    // The format requires the Vouchers and Entries sheets.
+    partitions.push(createPart(serializePartition('', [])));
+  }
+  const parts = [
+    createPart(serializeMasters(masters)),
+    createPart(serializeBalances(balances)),
+    ...partitions,
+  ];
+  const manifestRows = parts.flatMap(part => part.manifestRows);
   const exportStatus: Required<ExportStatus> = {
     revision: randomUUID(),
     exportedAt: new Date(timestamp).toISOString(),
     exportState: 'complete',
   };
-  const sheets = serializeBooks(books, exportStatus);
-  try {
-    validateSheets(sheets);
-    return {
-      company: books.company,
-      exportStatus,
-      sheets,
-      voucherCount: books.vouchers.length,
-    };
-  } catch (error) {
-    if (error instanceof WorkbookError) {
-      throw new ExportError(
-        'invalidData',
-        error.issues
-          .map(issue => describeIssue(issue, sheets, books))
-          .join('\n'),
-      );
-    }
-    throw error;
-  }
+  const sheets: CompressedSheets = Object.assign(
+    compressSheets(serializeCompany(company, exportStatus)),
+    ...parts.map(part => part.sheets),
+    compressSheets(serializeManifest(manifestRows)),
+  );
+  validateSheets(sheets);
+  return {
+    company,
+    exportStatus,
+    sheets,
+    manifestRows,
+    voucherCount,
+    warnings,
+  };
 }

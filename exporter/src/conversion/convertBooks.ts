@@ -1,76 +1,66 @@
-import type { Books, EpochDay, Voucher } from '@lekhapal/workbook';
-import { formatDate } from '../../../src/accounting/dates';
+import type {
+  Balances,
+  Company,
+  EpochDay,
+  Masters,
+  Voucher,
+} from '@lekhapal/workbook';
 import type { CompanyRecords } from '../records/types';
 import { convertLedgerBalances, convertStockBalances } from './balances';
 import { convertCompany } from './company';
 import { createConversionContext } from './context';
-import type { Diagnostics } from './diagnostics';
 import { convertGroups } from './groups';
 import { convertLedgers, convertOpeningBills } from './ledgers';
-import { applyPhysicalStock } from './physicalStock';
 import {
   convertStockGroups,
   convertStockItems,
   createMissingStockGroups,
 } from './stockMasters';
-import { convertVouchers } from './vouchers';
+import { convertVoucherMonths } from './voucherMonths';
 
-export interface Conversion {
-  books: Books;
+interface Conversion {
+  company: Company;
+  masters: Masters;
+  balances: Balances;
   warnings: string[];
 }
 
-/** The opening balances on `booksFrom` already include every earlier voucher. */
-function omitEarlierVouchers(
-  sortedVouchers: Voucher[],
-  booksFrom: EpochDay,
-  diagnostics: Diagnostics,
-): Voucher[] {
-  const vouchers = sortedVouchers.filter(voucher => voucher.date >= booksFrom);
-  if (vouchers.length < sortedVouchers.length) {
-    diagnostics.addWarning(
-      `Vouchers dated before --books-from were left out (${sortedVouchers.length - vouchers.length}, from ${formatDate(sortedVouchers[0].date)}). ` +
-        `The figures are right only if the masters hold the balances of ${formatDate(booksFrom)}.`,
-    );
-  }
-  return vouchers;
-}
-
-/** Converts one company. `today` selects the current HSN and GST rate of each item. */
+/**
+ * Converts one company, and passes the vouchers of each month that has any to `handleMonth`. `today`
+ * selects the current HSN and GST rate of each item.
+ */
 export function convertBooks(
   records: CompanyRecords,
   today: EpochDay,
+  handleMonth: (vouchers: Voucher[]) => void,
 ): Conversion {
   const { company, booksFrom } = records;
   const context = createConversionContext(records.masters);
-  const { diagnostics } = context;
-  const groups = convertGroups(context.groups, diagnostics);
+  const groups = convertGroups(context.groups, context.diagnostics);
   const ledgers = convertLedgers(context);
   createMissingStockGroups(context);
-  // Vouchers come before items, because they add the items that have no master.
-  const converted = convertVouchers(records.vouchers, context);
-  const stockItems = convertStockItems(context, today);
-  const vouchers = omitEarlierVouchers(
-    converted.vouchers,
-    booksFrom,
-    diagnostics,
-  );
-  applyPhysicalStock(vouchers, converted.countVouchers, stockItems);
+  // Vouchers come before items and balances: they add missing items and mark foreign ledgers.
+  convertVoucherMonths(records, context, handleMonth);
   // A ledger's own bills are those of the company's first day, and may be settled by a later `booksFrom`.
   const hasOpeningBills = booksFrom <= (company.booksFrom ?? booksFrom);
-  const books: Books = {
-    company: convertCompany(company, booksFrom, context),
+  const masters: Masters = {
     groups,
     ledgers,
     stockGroups: convertStockGroups(context),
-    stockItems,
+    stockItems: convertStockItems(context, today),
     openingBills: hasOpeningBills
       ? convertOpeningBills(context, booksFrom)
       : [],
-    vouchers,
-    ledgerBalances: convertLedgerBalances(records, context),
-    stockBalances: convertStockBalances(records, context),
   };
-  diagnostics.throwErrors();
-  return { books, warnings: diagnostics.listWarnings() };
+  const balances: Balances = {
+    ledgerBalances: convertLedgerBalances(records.balances, context),
+    stockBalances: convertStockBalances(records.balances, context),
+  };
+  context.diagnostics.throwErrors();
+  return {
+    company: convertCompany(company, booksFrom, context),
+    masters,
+    balances,
+    warnings: context.diagnostics.listWarnings(),
+  };
 }

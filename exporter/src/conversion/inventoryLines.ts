@@ -78,7 +78,6 @@ export function convertItemLine(
       record.isInward,
       batch.trackingNumber,
     ]),
-    isNote: voucherClass.stockRole === 'note',
     line,
     quantity: getQuantity(batch.quantityText, isDirectionIn),
     value: negateUnless(isDirectionIn, batch.amount),

@@ -1,7 +1,10 @@
-import type { Quantity, StockItem, Voucher } from '@lekhapal/workbook';
+import type { Quantity, Voucher } from '@lekhapal/workbook';
 
-/** An item counted in several godowns has several lines, which add up. */
-function convertCountToMovements(
+/**
+ * Turns each counted quantity into an outward movement: its difference from the book quantity. An item
+ * counted in several godowns has several lines, which add up.
+ */
+export function convertCountToMovements(
   voucher: Voucher,
   bookQuantities: Map<string, Quantity>,
 ): void {
@@ -17,25 +20,12 @@ function convertCountToMovements(
   }
 }
 
-/** Turns each counted quantity into an outward movement: its difference from the book quantity in row order. */
-export function applyPhysicalStock(
-  sortedVouchers: Voucher[],
-  countVouchers: Set<Voucher>,
-  stockItems: StockItem[],
+export function addMovements(
+  voucher: Voucher,
+  bookQuantities: Map<string, Quantity>,
 ): void {
-  const bookQuantities = new Map(
-    stockItems.map(item => [item.id, item.openingQuantity]),
-  );
-  for (const voucher of sortedVouchers) {
-    if (countVouchers.has(voucher)) {
-      convertCountToMovements(voucher, bookQuantities);
-    }
-    for (const { itemId, direction, stockQuantity } of voucher.inventoryLines) {
-      bookQuantities.set(
-        itemId,
-        (bookQuantities.get(itemId) ?? 0) +
-          (direction === 'in' ? stockQuantity : -stockQuantity),
-      );
-    }
+  for (const { itemId, direction, stockQuantity } of voucher.inventoryLines) {
+    const change = direction === 'in' ? stockQuantity : -stockQuantity;
+    bookQuantities.set(itemId, (bookQuantities.get(itemId) ?? 0) + change);
   }
 }

@@ -5,17 +5,36 @@ import Big from 'big.js';
 export interface TrackedMovement {
   /** Equal for the same item, side and tracking number. */
   key: string;
-  isNote: boolean;
   line: InventoryLine;
   quantity: Quantity;
   value: Paise;
 }
 
-/** Takes from `unbilledNotes`, which has the oldest last, what `invoice` bills. */
-function matchInvoice(
+/** By key, the part of each note that no invoice has billed yet, oldest last. */
+type UnbilledNotes = Map<string, TrackedMovement[]>;
+
+/** `noteMovements` are in row order. */
+export function indexUnbilledNotes(
+  noteMovements: TrackedMovement[],
+): UnbilledNotes {
+  const notesByKey: UnbilledNotes = new Map();
+  for (const note of noteMovements.toReversed()) {
+    const notes = notesByKey.get(note.key) ?? [];
+    notes.push(note);
+    notesByKey.set(note.key, notes);
+  }
+  return notesByKey;
+}
+
+/**
+ * Removes from an invoice line the quantity and value that the notes with its tracking number move,
+ * oldest note first. What remains is the unmatched goods and the difference in price.
+ */
+export function matchInvoice(
   invoice: TrackedMovement,
-  unbilledNotes: TrackedMovement[],
+  notesByKey: UnbilledNotes,
 ): void {
+  const unbilledNotes = notesByKey.get(invoice.key) ?? [];
   let unmatchedQuantity = invoice.quantity;
   let note = unbilledNotes.at(-1);
   while (note && Math.sign(note.quantity) === Math.sign(unmatchedQuantity)) {
@@ -37,23 +56,5 @@ function matchInvoice(
       unbilledNotes.pop();
     }
     note = unbilledNotes.at(-1);
-  }
-}
-
-/**
- * Removes from each invoice line the quantity and value that a note with its tracking number moves,
- * oldest note first. What remains is the unmatched goods and the difference in price.
- */
-export function applyTracking(movements: TrackedMovement[]): void {
-  const unbilledNotesByKey = new Map<string, TrackedMovement[]>();
-  for (const note of movements
-    .filter(({ isNote, quantity }) => isNote && quantity !== 0)
-    .reverse()) {
-    const notes = unbilledNotesByKey.get(note.key) ?? [];
-    notes.push({ ...note });
-    unbilledNotesByKey.set(note.key, notes);
-  }
-  for (const invoice of movements.filter(({ isNote }) => !isNote)) {
-    matchInvoice(invoice, unbilledNotesByKey.get(invoice.key) ?? []);
   }
 }

@@ -1,10 +1,9 @@
 import { open } from 'node:fs/promises';
 import type { EpochDay } from '@lekhapal/workbook';
-import { checkVoucherCount } from '../conversion/limits';
 import { computeDigest } from '../digest';
 import { ExportError, getErrorCode } from '../exportError';
 import { createMasterHandlers, createMasterRecords } from '../records/masters';
-import type { CompanyRecords, VoucherRecord } from '../records/types';
+import type { CompanyRecords } from '../records/types';
 import { parseVoucher } from '../records/voucher';
 import {
   createLocatedError,
@@ -18,6 +17,7 @@ import {
   createCompanyHandlers,
   resolveCompany,
 } from './companyMentions';
+import { VoucherStore } from './voucherStore';
 
 export interface XmlFilesOptions {
   paths: string[];
@@ -69,7 +69,7 @@ export async function readXmlFile(
  * its copy in another file, but no other voucher of this file, where numbers can repeat.
  */
 function createVoucherHandler(
-  vouchersById: Map<string, VoucherRecord>,
+  store: VoucherStore,
 ): (element: XmlElement) => void {
   const occurrenceCounts = new Map<string, number>();
   return element => {
@@ -85,12 +85,11 @@ function createVoucherHandler(
       voucher.id = `${identity}-${occurrenceCount}`;
     }
     voucher.location = getLocation(element);
-    vouchersById.set(voucher.id, voucher);
-    checkVoucherCount(vouchersById.size);
+    store.addVoucher(voucher);
   };
 }
 
-/** Reads the masters and vouchers of one company from files in any order. A voucher's last copy wins. */
+/** Reads the masters and vouchers of one company from files in any order. */
 export async function readXmlFiles({
   paths,
   companyName,
@@ -100,10 +99,10 @@ export async function readXmlFiles({
 }: XmlFilesOptions): Promise<CompanyRecords> {
   const mentions: CompanyMentions = { currentNames: new Set(), companies: [] };
   const masters = createMasterRecords();
-  const vouchersById = new Map<string, VoucherRecord>();
+  const store = new VoucherStore();
   let voucherCount = 0;
   for (const path of paths) {
-    const addVoucher = createVoucherHandler(vouchersById);
+    const addVoucher = createVoucherHandler(store);
     await readXmlFile(path, {
       ...createCompanyHandlers(mentions),
       ...createMasterHandlers(masters),
@@ -124,7 +123,7 @@ export async function readXmlFiles({
     });
   }
   if (
-    vouchersById.size === 0 &&
+    voucherCount === 0 &&
     Object.values(masters).every(records => records.length === 0)
   ) {
     throw new ExportError(
@@ -136,7 +135,7 @@ export async function readXmlFiles({
     company: resolveCompany(mentions, companyName, reportWarning),
     booksFrom,
     masters,
-    vouchers: [...vouchersById.values()],
+    voucherMonths: store.listMonths(),
     balances: { ledgers: [], stockItems: [] },
   };
 }

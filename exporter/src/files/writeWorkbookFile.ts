@@ -1,12 +1,14 @@
-import type { WorkbookSheets } from '@lekhapal/workbook';
+import type { CompressedSheets } from '../conversion/compressedSheets';
 import { ExportError, getErrorCode } from '../exportError';
 import { writePrivateFile } from './privateFiles';
 
 /** Yields one sheet at a time, so that the whole JSON text is never in memory. */
-function* generateJson(sheets: WorkbookSheets): Generator<string> {
+function* generateJson(sheets: CompressedSheets): Generator<string> {
   let separator = '{';
-  for (const [title, rows] of Object.entries(sheets)) {
-    const rowLines = rows.map(row => JSON.stringify(row)).join(',\n');
+  for (const [title, { loadRows }] of Object.entries(sheets)) {
+    const rowLines = loadRows()
+      .map(row => JSON.stringify(row))
+      .join(',\n');
     yield `${separator}\n${JSON.stringify(title)}: [\n${rowLines}\n]`;
     separator = ',';
   }
@@ -15,7 +17,7 @@ function* generateJson(sheets: WorkbookSheets): Generator<string> {
 
 export async function writeWorkbookFile(
   outputPath: string,
-  sheets: WorkbookSheets,
+  sheets: CompressedSheets,
 ): Promise<void> {
   try {
     await writePrivateFile(outputPath, generateJson(sheets));

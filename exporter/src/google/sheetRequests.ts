@@ -3,8 +3,12 @@ import {
   type Cell,
   classifySheetTitle,
   type SheetRows,
-  type WorkbookSheets,
 } from '@lekhapal/workbook';
+import {
+  type CompressedSheets,
+  getGridSize,
+  type GridSize,
+} from '../conversion/compressedSheets';
 import type { SheetGrid } from './storedWorkbook';
 
 export type SheetRequest = sheets_v4.Schema$Request;
@@ -49,15 +53,10 @@ function createRowsRequest(
   };
 }
 
-/** Empty grid cells count towards the cell limit, so a grid is exactly as large as its rows. */
-function getTrimmedGrid(rows: SheetRows): sheets_v4.Schema$GridProperties {
-  return { rowCount: rows.length, columnCount: rows[0].length };
-}
-
-function createResizeRequest(sheetId: number, rows: SheetRows): SheetRequest {
+function createResizeRequest(sheetId: number, size: GridSize): SheetRequest {
   return {
     updateSheetProperties: {
-      properties: { sheetId, gridProperties: getTrimmedGrid(rows) },
+      properties: { sheetId, gridProperties: size },
       fields: 'gridProperties',
     },
   };
@@ -69,7 +68,7 @@ export function createReplaceRequests(
   rows: SheetRows,
 ): SheetRequest[] {
   return [
-    createResizeRequest(sheetId, rows),
+    createResizeRequest(sheetId, getGridSize(rows)),
     createRowsRequest(sheetId, 0, rows.map(createRowData)),
   ];
 }
@@ -99,9 +98,9 @@ export function assignSheetIds(titles: string[], grids: SheetGrid[]): SheetIds {
   return sheetIds;
 }
 
-/** Returns the requests that turn `grids` into the grids of `sheets`. Deletions come first, to stay under the cell limit. */
+/** Returns the requests that give `grids` the exact sizes of `sheets`, because empty cells count towards the cell limit. */
 export function createLayoutRequests(
-  sheets: WorkbookSheets,
+  sheets: CompressedSheets,
   sheetIds: SheetIds,
   grids: SheetGrid[],
 ): SheetRequest[] {
@@ -115,15 +114,15 @@ export function createLayoutRequests(
             properties: {
               sheetId: sheetIds[title],
               title,
-              gridProperties: getTrimmedGrid(sheets[title]),
+              gridProperties: sheets[title].size,
             },
           },
         },
       ];
     }
-    return isGridTrimmed(grid, sheets[title])
+    return hasGridSize(grid, sheets[title].size)
       ? []
-      : [createResizeRequest(grid.sheetId, sheets[title])];
+      : [createResizeRequest(grid.sheetId, sheets[title].size)];
   }
   const ownerGrids = findOwnerGrids(grids);
   const obsoleteGrids = grids.filter(
@@ -138,11 +137,13 @@ export function createLayoutRequests(
   ];
 }
 
-export function isGridTrimmed(
+export function hasGridSize(
   grid: SheetGrid | undefined,
-  rows: SheetRows,
+  size: GridSize,
 ): boolean {
-  return grid?.rowCount === rows.length && grid.columnCount === rows[0].length;
+  return (
+    grid?.rowCount === size.rowCount && grid.columnCount === size.columnCount
+  );
 }
 
 export interface RowBatch {
@@ -152,7 +153,7 @@ export interface RowBatch {
 
 /** Yields the rows of `titles` in batches of about 2 MB, building each batch only when it is needed. */
 export function* generateRowBatches(
-  sheets: WorkbookSheets,
+  sheets: CompressedSheets,
   titles: string[],
   sheetIds: SheetIds,
 ): Generator<RowBatch> {
@@ -160,12 +161,12 @@ export function* generateRowBatches(
   let byteCount = 0;
   for (const title of titles) {
     let pendingRows: sheets_v4.Schema$RowData[] = [];
-    for (const [rowIndex, row] of sheets[title].entries()) {
+    for (const [rowIndex, row] of sheets[title].loadRows().entries()) {
       const rowData = createRowData(row);
       pendingRows.push(rowData);
       byteCount += Buffer.byteLength(JSON.stringify(rowData));
       const isBatchFull = byteCount >= MAX_BATCH_BYTE_COUNT;
-      if (isBatchFull || rowIndex === sheets[title].length - 1) {
+      if (isBatchFull || rowIndex === sheets[title].size.rowCount - 1) {
         batch.requests.push(
           createRowsRequest(
             sheetIds[title],

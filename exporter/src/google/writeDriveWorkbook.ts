@@ -2,12 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   type ExportStatus,
   parseCompany,
-  parseManifest,
   serializeCompany,
 } from '@lekhapal/workbook';
 import { getLocalDate } from '../../../src/accounting/dates';
 import { sumBy } from '../../../src/accounting/money';
 import type { ExportedWorkbook } from '../conversion/buildWorkbook';
+import { loadSheets } from '../conversion/compressedSheets';
 import { ExportError } from '../exportError';
 import type { GoogleConnection } from './connection';
 import {
@@ -22,7 +22,7 @@ import {
   createLayoutRequests,
   createReplaceRequests,
   generateRowBatches,
-  isGridTrimmed,
+  hasGridSize,
   type SheetIds,
   type SheetRequest,
 } from './sheetRequests';
@@ -68,26 +68,29 @@ function createCompanyRequests(
 
 /** Returns the data sheets whose digest differs, or whose grid was changed by hand. */
 function findChangedTitles(
-  { sheets }: ExportedWorkbook,
+  { sheets, manifestRows }: ExportedWorkbook,
   { grids, completedExport }: StoredWorkbook,
 ): string[] {
   const gridsByTitle = new Map(grids.map(grid => [grid.title, grid]));
-  return (parseManifest(sheets, Object.keys(sheets)) ?? [])
+  return manifestRows
     .filter(
       ({ sheet, digest }) =>
         completedExport?.digestsByTitle.get(sheet) !== digest ||
-        !isGridTrimmed(gridsByTitle.get(sheet), sheets[sheet]),
+        !hasGridSize(gridsByTitle.get(sheet), sheets[sheet].size),
     )
     .map(row => row.sheet);
 }
 
 function hasSameCompanyAndSheetCount(
-  { sheets }: ExportedWorkbook,
+  { sheets, manifestRows }: ExportedWorkbook,
   { completedExport }: StoredWorkbook,
 ): boolean {
   return (
-    completedExport?.digestsByTitle.size === sheets.Manifest.length - 1 &&
-    isDeepStrictEqual(completedExport.company, parseCompany(sheets, false))
+    completedExport?.digestsByTitle.size === manifestRows.length &&
+    isDeepStrictEqual(
+      completedExport.company,
+      parseCompany(loadSheets(sheets, ['Company']), false),
+    )
   );
 }
 
@@ -112,7 +115,7 @@ async function writeSheets(
   const { runOperation } = upload.google;
   const { sheets } = upload.workbook;
   const sheetIds = await runOperation(() => beginExport(upload));
-  const totalRowCount = sumBy(titles, title => sheets[title].length);
+  const totalRowCount = sumBy(titles, title => sheets[title].size.rowCount);
   let writtenRowCount = 0;
   for (const { requests, rowCount } of generateRowBatches(
     sheets,
@@ -127,7 +130,7 @@ async function writeSheets(
   }
   await runOperation(() =>
     sendBatch(upload, [
-      ...createReplaceRequests(sheetIds.Manifest, sheets.Manifest),
+      ...createReplaceRequests(sheetIds.Manifest, sheets.Manifest.loadRows()),
       ...createCompanyRequests(upload, sheetIds, { exportState: 'complete' }),
     ]),
   );
@@ -166,12 +169,12 @@ export async function writeDriveWorkbook(
   const stored = existingFile
     ? await readStoredWorkbook(google, existingFile.id)
     : { grids: [] };
-  checkSheetLimits(workbook.sheets, stored.grids);
+  const changedTitles = findChangedTitles(workbook, stored);
+  checkSheetLimits(workbook.sheets, changedTitles, stored.grids);
   const file =
     existingFile ?? (await createWorkbookFile(google, workbook.company));
   await updateFileName(google, file, workbook.company);
   const upload = { google, spreadsheetId: file.id, workbook };
-  const changedTitles = findChangedTitles(workbook, stored);
   if (
     changedTitles.length === 0 &&
     hasSameCompanyAndSheetCount(workbook, stored)

@@ -112,6 +112,7 @@ export function parseLedgerDetails(
     pan: getText(ledger, 'INCOMETAXNUMBER'),
     creditDays: getCreditDays(ledger),
     dutyHead: findTaxType(getText(ledger, 'GSTDUTYHEAD')),
+    isApportioned: getText(ledger, 'APPROPRIATEFOR') === 'GST' || undefined,
     ...parseTaxHistory(ledger),
     bankDetails: parseBankDetails(ledger),
     openingBills: parseOpeningBills(ledger),

@@ -9,6 +9,7 @@ import type {
   TaxType,
   VoucherPrintDetails,
 } from '@lekhapal/workbook';
+import type { Loader } from '../compressValue';
 
 /** A value that applies from a date. An absent `value` means that it is inherited from then on. */
 export interface DatedValue<Value> {
@@ -71,6 +72,8 @@ export interface LedgerRecord extends MasterRecord, TaxHistory {
   pan?: string;
   creditDays?: number;
   dutyHead?: TaxType;
+  /** A charge or discount that Tally adds to the items' taxable value. It has no GST rate of its own. */
+  isApportioned?: boolean;
   bankDetails?: BankDetails;
   openingBills?: {
     billRef: string;
@@ -171,6 +174,7 @@ export interface CompanyRecords {
   /** The date of the opening balances in `masters`. */
   booksFrom: EpochDay;
   masters: MasterRecords;
-  vouchers: VoucherRecord[];
+  /** The vouchers of each calendar month, oldest month first. */
+  voucherMonths: Loader<VoucherRecord[]>[];
   balances: BalanceRecords;
 }

@@ -44,13 +44,13 @@ async function readRecords(
   const gstin = company.gstin ?? (await readCompanyGstin(session));
   const masters = await readMasters(session);
   const months = await listMonths(session);
-  const vouchers = await readVouchers(session, months, masters);
+  const voucherMonths = await readVouchers(session, months, masters);
   const balances = await readBalances(session, months, masters);
   const records = {
     company: { ...company, gstin },
     booksFrom,
     masters,
-    vouchers,
+    voucherMonths,
     balances,
   };
   await verifyDeletions(cacheDirectory, records, options.acceptsDeletions);

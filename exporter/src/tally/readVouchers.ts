@@ -1,6 +1,7 @@
 import { formatIsoDate, formatMonth } from '../../../src/accounting/dates';
 import { sumBy } from '../../../src/accounting/money';
 import { getMonth, type Period } from '../../../src/accounting/periods';
+import { compressValue, type Loader } from '../compressValue';
 import { checkVoucherCount } from '../conversion/limits';
 import { computeDigest } from '../digest';
 import type {
@@ -153,20 +154,22 @@ export async function readVouchers(
   session: CompanySession,
   months: MonthListing[],
   masters: MasterRecords,
-): Promise<VoucherRecord[]> {
+): Promise<Loader<VoucherRecord[]>[]> {
   const resolveGuids = createGuidResolver(masters);
-  const vouchersByMonth: VoucherRecord[][] = [];
+  const voucherMonths: Loader<VoucherRecord[]>[] = [];
   for (const month of months) {
-    vouchersByMonth.push(
-      await getCachedValue<VoucherRecord[]>(session.cacheDirectory, {
+    const monthVouchers = await getCachedValue<VoucherRecord[]>(
+      session.cacheDirectory,
+      {
         name: `vouchers-${formatIsoDate(month.period.from)}`,
         getInputs: vouchers => [
           month.versionsDigest,
           vouchers.map(resolveGuids),
         ],
         loadValue: () => requestMonth(session, month),
-      }),
+      },
     );
+    voucherMonths.push(compressValue(monthVouchers));
   }
-  return vouchersByMonth.flat();
+  return voucherMonths;
 }

@@ -1,8 +1,9 @@
 import { join } from 'node:path';
-import type { EpochDay, Paise } from '@lekhapal/workbook';
+import type { Paise } from '@lekhapal/workbook';
+import type { Period } from '../../../src/accounting/periods';
 import { getCompanyYear } from '../conversion/company';
 import { createConversionContext } from '../conversion/context';
-import { findVoucherClass } from '../conversion/voucherClasses';
+import { loadExportedVouchers } from '../conversion/voucherMonths';
 import { readStateFile, writePrivateFile } from '../files/privateFiles';
 import type { CompanyRecords, VoucherRecord } from '../records/types';
 import { IncompleteResponseError } from './client';
@@ -16,59 +17,69 @@ interface ReadSummary {
 /** A lost voucher moves at least two ledgers. One alone is Profit & Loss A/c or a revaluation. */
 const MIN_DIFFERING_LEDGER_COUNT = 2;
 
-function listPostingVouchers({
-  masters,
-  vouchers,
-}: CompanyRecords): VoucherRecord[] {
-  const context = createConversionContext(masters);
-  return vouchers.filter(voucher => {
-    const voucherClass = findVoucherClass(voucher, context);
-    return voucherClass && voucherClass.type !== 'stock';
-  });
+/** Each ledger's total over `period`, by name. */
+interface LedgerTotals {
+  period: Period;
+  amounts: Map<string, Paise>;
 }
 
-/** Sums by ledger name from `from` to `to`. The opening balances count as entries on `booksFrom`. */
-function sumLedgers(
-  { masters, booksFrom }: CompanyRecords,
-  vouchers: VoucherRecord[],
-  from: EpochDay,
-  to: EpochDay,
-): Map<string, Paise> {
-  const sums = new Map(
-    masters.ledgers.map(({ name, openingBalance = 0 }) => [
-      name,
-      from <= booksFrom ? openingBalance : 0,
-    ]),
+/** For each balance date, starts a total over all years and, for income and expense, one over its own year. */
+function createOpeningTotals({
+  company,
+  booksFrom,
+  masters,
+  balances,
+}: CompanyRecords): LedgerTotals[] {
+  return [...new Set(balances.ledgers.map(row => row.date))].flatMap(to =>
+    [booksFrom, getCompanyYear(company, to).from].map(from => ({
+      period: { from, to },
+      amounts: new Map(
+        masters.ledgers.map(({ name, openingBalance = 0 }) => [
+          name,
+          from <= booksFrom ? openingBalance : 0,
+        ]),
+      ),
+    })),
   );
-  for (const { entries } of vouchers.filter(
-    ({ date }) => date >= from && date <= to,
-  )) {
+}
+
+function postVoucher(
+  { date, entries }: VoucherRecord,
+  { period, amounts }: LedgerTotals,
+): void {
+  if (date >= period.from && date <= period.to) {
     entries.forEach(({ ledgerName, amount }) =>
-      sums.set(ledgerName, (sums.get(ledgerName) ?? 0) + amount),
+      amounts.set(ledgerName, (amounts.get(ledgerName) ?? 0) + amount),
     );
   }
-  return sums;
 }
 
-/** A balance agrees if it equals the sum of all years or, as for income and expense, of its own year. */
-function findDifferingLedgerNames(records: CompanyRecords): string[] {
-  const { company, booksFrom, balances } = records;
-  const vouchers = listPostingVouchers(records);
-  const names = [...new Set(balances.ledgers.map(row => row.date))].flatMap(
-    date => {
-      const candidateSums = [booksFrom, getCompanyYear(company, date).from].map(
-        from => sumLedgers(records, vouchers, from, date),
-      );
-      return balances.ledgers
-        .filter(
-          row =>
-            row.date === date &&
-            candidateSums.every(sums => sums.get(row.name) !== row.amount),
-        )
-        .map(row => row.name);
-    },
+function summarizeRead(records: CompanyRecords): ReadSummary {
+  const context = createConversionContext(records.masters);
+  const allTotals = createOpeningTotals(records);
+  const voucherIds: string[] = [];
+  for (const loadMonth of records.voucherMonths) {
+    for (const { record, voucherClass } of loadExportedVouchers(
+      loadMonth,
+      context,
+    )) {
+      if (voucherClass.type !== 'stock') {
+        voucherIds.push(record.id);
+        allTotals.forEach(totals => postVoucher(record, totals));
+      }
+    }
+  }
+  const differingRows = records.balances.ledgers.filter(
+    ({ name, date, amount }) =>
+      !allTotals.some(
+        ({ period, amounts }) =>
+          period.to === date && amounts.get(name) === amount,
+      ),
   );
-  return [...new Set(names)];
+  return {
+    voucherIds,
+    differingLedgerNames: [...new Set(differingRows.map(row => row.name))],
+  };
 }
 
 function hasLostVouchers(previous: ReadSummary, current: ReadSummary): boolean {
@@ -94,10 +105,7 @@ export async function verifyDeletions(
 ): Promise<void> {
   const path = join(cacheDirectory, 'last-read.json');
   const previous = await readStateFile<ReadSummary>(path);
-  const current = {
-    voucherIds: records.vouchers.map(voucher => voucher.id),
-    differingLedgerNames: findDifferingLedgerNames(records),
-  };
+  const current = summarizeRead(records);
   if (previous && !acceptsDeletions && hasLostVouchers(previous, current)) {
     throw new IncompleteResponseError(
       'vouchers: some are gone, but its balances still include them (--replace exports anyway)',

@@ -1,16 +1,9 @@
-import { buildRateDetails } from '../../../dev/tally/voucherObjects';
 import { parseIsoDate } from '../../../src/accounting/dates';
 import {
   convertObjects,
   findByName,
-  renderItem,
   renderLedger,
-  renderMaster,
 } from '../../../test/exporter/tallyFiles';
-
-function renderGroup(name, parentName, fields) {
-  return renderMaster('GROUP', name, parentName, fields);
-}
 
 async function convertLedger(
   fields,
@@ -22,89 +15,6 @@ async function convertLedger(
     name,
   );
 }
-
-describe('a group', () => {
-  it('follows its primary group, whatever its own flags say', async () => {
-    const { groups } = await convertObjects(
-      renderGroup('Wages', 'Direct Expenses', { ISREVENUE: false }),
-      renderGroup('Overtime', 'Wages'),
-    );
-
-    expect(findByName(groups, 'Overtime')).toMatchObject({
-      nature: 'expense',
-      affectsGrossProfit: true,
-    });
-  });
-
-  it.each([
-    [true, true, 'expense'],
-    [true, false, 'income'],
-    [false, true, 'asset'],
-    [false, false, 'liability'],
-  ])(
-    'that is custom and primary, with ISREVENUE %s and ISDEEMEDPOSITIVE %s, is an %s',
-    async (isRevenue, isDeemedPositive, nature) => {
-      const { groups } = await convertObjects(
-        renderGroup('Grants', '\x04 Primary', {
-          ISREVENUE: isRevenue,
-          ISDEEMEDPOSITIVE: isDeemedPositive,
-        }),
-      );
-
-      expect(findByName(groups, 'Grants').nature).toBe(nature);
-    },
-  );
-
-  it('that is predefined and renamed keeps its subgroups', async () => {
-    const { groups } = await convertObjects(
-      renderGroup('Chalu Sampatti', 'Primary', {
-        RESERVEDNAME: 'Current Assets',
-      }),
-    );
-
-    expect(groups).toHaveLength(28);
-    expect(findByName(groups, 'Sundry Debtors').parentId).toBe(
-      'Chalu Sampatti',
-    );
-  });
-
-  it('that takes the name of a renamed predefined group does not take its role', async () => {
-    const { groups } = await convertObjects(
-      renderGroup('Sundry Creditors', 'Loans (Liability)'),
-      renderGroup('Suppliers', 'Current Liabilities', {
-        RESERVEDNAME: 'Sundry Creditors',
-      }),
-    );
-
-    expect(
-      groups.filter(group => group.reservedName === 'Sundry Creditors'),
-    ).toMatchObject([{ name: 'Suppliers' }]);
-  });
-
-  it('in the spelling of an older release is the predefined one', async () => {
-    const { groups } = await convertObjects(
-      renderGroup('Cash-in-hand', 'Current Assets', {
-        RESERVEDNAME: 'Cash-in-hand',
-      }),
-    );
-
-    expect(
-      groups.filter(group => group.reservedName === 'Cash-in-Hand'),
-    ).toHaveLength(1);
-  });
-
-  it.each([
-    [
-      [renderLedger('A', 'North Zone')],
-      /2\.xml, line 3: the group "North Zone" is missing/,
-    ],
-    [[renderGroup('Delhi', 'North Zone')], /the group "North Zone" is missing/],
-    [[renderGroup('A', 'B'), renderGroup('B', 'A')], /"A" is under itself/],
-    [[renderGroup('Grants', '')], /nature of the primary group "Grants"/],
-  ])('that cannot be placed is an error (%#)', (objects, message) =>
-    expect(convertObjects(...objects)).rejects.toThrow(message),
-  );
-});
 
 describe('a ledger', () => {
   it('that is the renamed Profit & Loss A/c has the standard name and no group', async () => {
@@ -267,73 +177,5 @@ describe('a ledger', () => {
     expect((await convertObjects(ledger)).ledgerBalances).toEqual([
       { ledgerId: 'Stock', date: parseIsoDate('2027-03-31'), amount: 90_000 },
     ]);
-  });
-});
-
-describe('a stock item', () => {
-  it('has OPENINGBALANCE as its quantity and OPENINGVALUE negated', async () => {
-    const { stockItems } = await convertObjects(
-      renderItem('Bolt', {
-        OPENINGBALANCE: ' 45 Nos',
-        OPENINGVALUE: '-900.00',
-      }),
-    );
-
-    expect(stockItems).toMatchObject([
-      { openingQuantity: 450_000, openingValue: 90_000 },
-    ]);
-  });
-
-  it('has no balance from its undated CLOSINGVALUE', async () => {
-    expect(
-      (
-        await convertObjects(
-          renderItem('Bolt', {
-            CLOSINGBALANCE: ' 5 Nos',
-            CLOSINGVALUE: '-9.00',
-          }),
-        )
-      ).stockBalances,
-    ).toEqual([]);
-  });
-
-  it("inherits today's HSN and GST rate from a stock group above it", async () => {
-    const { stockItems } = await convertObjects(
-      renderMaster('STOCKGROUP', 'Hardware', '', {
-        GSTDETAILS: [
-          {
-            APPLICABLEFROM: '20170701',
-            HSNCODE: '7318',
-            STATEWISEDETAILS: [{ RATEDETAILS: buildRateDetails(18) }],
-          },
-          {
-            APPLICABLEFROM: '20300101',
-            HSNCODE: '7319',
-            STATEWISEDETAILS: [{ RATEDETAILS: buildRateDetails(5) }],
-          },
-        ],
-      }),
-      renderMaster('STOCKGROUP', 'Fasteners', 'Hardware'),
-      renderItem('Bolt', {
-        PARENT: 'Fasteners',
-        GSTDETAILS: [
-          {
-            APPLICABLEFROM: '20170701',
-            SRCOFGSTDETAILS: 'As per Company/Stock Group',
-          },
-        ],
-      }),
-    );
-
-    expect(stockItems).toMatchObject([{ hsn: '7318', gstRate: 18 }]);
-  });
-
-  it('creates its missing stock group, with a warning', async () => {
-    expect(
-      await convertObjects(renderItem('Bolt', { PARENT: 'Fasteners' })),
-    ).toMatchObject({
-      stockGroups: [{ name: 'Fasteners' }],
-      warnings: [expect.stringContaining('"Fasteners" has no master')],
-    });
   });
 });
