@@ -36,6 +36,6 @@ it('acceptance check 5: a receipt of 50 leaves 50 in 91–180 and 200 in 0–30'
 it('acceptance check 5: a receipt of 150 leaves only 150 in 0–30', async () => {
   await renderOutstanding(150);
 
-  expect(getSlabTotal('91–180 days')).toHaveTextContent(/₹0\.00$/);
+  expect(screen.queryByText('91–180 days')).not.toBeOnTheScreen();
   expect(getSlabTotal('0–30 days')).toHaveTextContent(/₹150\.00$/);
 });

@@ -21,7 +21,7 @@ interface AgeingFooterProps extends SlabSelection {
   rowCountText: string;
 }
 
-/** The total of each slab, which selects that slab's bills, above the total of all. */
+/** The total of each non-empty slab, which selects that slab's bills, above the total of all. */
 export function AgeingFooter({
   slabs,
   totals,
@@ -41,6 +41,9 @@ export function AgeingFooter({
       >
         {slabs.map((slab, index) => {
           const isSelected = index === selectedSlabIndex;
+          if (totals.slabAmounts[index] === 0 && !isSelected) {
+            return null;
+          }
           return (
             <Touchable
               key={slab.minAge}

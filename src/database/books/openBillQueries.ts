@@ -14,9 +14,12 @@ import {
   selectParties,
 } from './partyQueries';
 
+const NO_LIMIT = -1;
+
 async function selectStoredBills(
   reader: SqlReader,
   scope: PartyScope,
+  limit: number,
 ): Promise<PartyBills[]> {
   const condition = sql`${buildPartyCondition(scope, 'stored')} AND ${buildSideCondition(scope)}`;
   const parties = await selectParties(reader, condition);
@@ -26,7 +29,7 @@ async function selectStoredBills(
         voucher_id AS voucherId
       FROM open_bills
       WHERE ledger_key IN (SELECT ledger_key FROM ledgers WHERE ${condition})
-      ORDER BY ledger_key, bill_index`,
+      ORDER BY ledger_key, bill_index LIMIT ${limit}`,
   );
   const billsByLedger = groupBy(bills, bill => bill.ledgerKey);
   return parties.map(party => ({
@@ -55,7 +58,8 @@ export async function selectRecomputedBills(
 export async function selectPartyBills(
   reader: SqlReader,
   scope: PartyScope,
+  storedBillLimit = NO_LIMIT,
 ): Promise<PartyBills[]> {
-  const stored = await selectStoredBills(reader, scope);
+  const stored = await selectStoredBills(reader, scope, storedBillLimit);
   return stored.concat(await selectRecomputedBills(reader, scope));
 }

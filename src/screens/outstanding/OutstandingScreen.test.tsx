@@ -66,9 +66,9 @@ it('shares the bill-wise report with its filter', async () => {
   await screen.findByText('S-1');
 
   expect(await shareCsv()).toEqual([
-    'Party,Bill,Date,Due on,Age,Outstanding,Dr/Cr',
-    'anand,S-3,2026-08-01,2026-08-01,45 days,2000,Dr',
-    'Sharma,S-1,2026-06-01,2026-07-01,106 days,1000,Dr',
+    'Party,Bill,Date,Due on,Age (days),Outstanding,Dr/Cr',
+    'anand,S-3,2026-08-01,2026-08-01,45,2000,Dr',
+    'Sharma,S-1,2026-06-01,2026-07-01,106,1000,Dr',
     '31–60 days,,,,,2000,Dr',
     '91–180 days,,,,,1000,Dr',
     'Total,,,,,3000,Dr',

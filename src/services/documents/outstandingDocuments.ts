@@ -4,12 +4,15 @@ import {
   buildPartyOutstandingTable,
   buildPartyWiseTable,
 } from '../outstanding/outstandingTables';
-import { formatBillLines } from '../outstanding/outstandingText';
+import {
+  formatBillLines,
+  MAX_LISTED_BILL_COUNT,
+} from '../outstanding/outstandingText';
 import { getPartyOutstanding } from '../outstanding/partyOutstanding';
 import { getPartyWiseReport } from '../outstanding/partyWiseReport';
 import type { AgeingTotals } from '../../accounting/ageing';
 import { type DocumentContext, getDocumentContext } from './documentContext';
-import { requireFound } from './documentError';
+import { assertPdfRowCount, requireFound } from './documentError';
 import type {
   CompanyOutstandingRequest,
   PartyOutstandingRequest,
@@ -22,7 +25,7 @@ import {
   type MessageParagraph,
 } from './messageText';
 import type { PreparedDocument } from './preparedDocument';
-import { prepareReportDocument } from './reportDocument';
+import { prepareReportDocument, renderReportHtml } from './reportDocument';
 
 function describeTotals(
   { i18n: { t } }: DocumentContext,
@@ -46,19 +49,38 @@ export async function buildPartyOutstanding(
   const { i18n } = context;
   const outstanding = requireFound(
     i18n,
-    await getPartyOutstanding(company, ledgerId, asOfDate),
+    await getPartyOutstanding(
+      company,
+      ledgerId,
+      asOfDate,
+      MAX_LISTED_BILL_COUNT,
+    ),
   );
   const summary = [
     describeTotals(context, outstanding),
-    formatBillLines(i18n, outstanding.bills),
+    formatBillLines(i18n, outstanding),
     [outstanding.amount > 0 && formatUpiLine(context)],
   ];
-  return prepareReportDocument(
-    context,
-    buildPartyOutstandingTable(i18n, outstanding),
-    summary,
-    outstanding.amount,
-  );
+  return {
+    ...prepareReportDocument(
+      context,
+      buildPartyOutstandingTable(i18n, outstanding),
+      summary,
+    ),
+    // Only the PDF needs every bill.
+    async renderHtml() {
+      assertPdfRowCount(i18n, outstanding.billCount);
+      const complete = requireFound(
+        i18n,
+        await getPartyOutstanding(company, ledgerId, asOfDate),
+      );
+      return renderReportHtml(
+        context,
+        buildPartyOutstandingTable(i18n, complete),
+        complete.amount,
+      );
+    },
+  };
 }
 
 export async function buildCompanyOutstanding(

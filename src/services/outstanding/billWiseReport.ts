@@ -32,10 +32,10 @@ export async function getBillWiseReport(
   );
   const rows = partyBills.flatMap(({ party, bills }) =>
     ageMatchingBills(bills, filter, slabs).map(bill => ({
-      ...bill,
       ledgerId: party.ledgerId,
       name: party.name,
       isAdvance: isAdvance(party.role, bill.amount),
+      ...bill,
     })),
   );
   return { filter, slabs, rows, totals: sumAgedBills(rows, slabs) };
@@ -49,10 +49,10 @@ export function convertToBillWiseReport(
     filter: { ledgerId, asOfDate, side: getOutstandingSide(amount) },
     slabs,
     rows: bills.map(bill => ({
-      ...bill,
       ledgerId,
       name,
       isAdvance: outstanding.isAdvance,
+      ...bill,
     })),
     totals: outstanding,
   };

@@ -16,11 +16,7 @@ import { formatMobileNumber } from '../contacts/mobileNumberFormat';
 import { createSearchSubtitles } from '../search/searchSubtitles';
 import type { BillWiseReport } from './billWiseReport';
 import type { OutstandingReport, OutstandingRow } from './outstandingReport';
-import {
-  formatBillAge,
-  formatBillReference,
-  formatSlab,
-} from './outstandingText';
+import { formatBillReference, formatSlab } from './outstandingText';
 import type { PartyOutstanding } from './partyOutstanding';
 import type { PartyWiseReport } from './partyWiseReport';
 
@@ -60,7 +56,7 @@ function createBillCells(i18n: I18n, bill: AgedBill): ReportCell[] {
     formatBillReference(i18n, bill),
     { kind: 'date', value: bill.date },
     { kind: 'date', value: bill.dueDate },
-    formatBillAge(i18n, bill),
+    `${bill.age}${bill.isMinimumAge ? '+' : ''}`,
     { kind: 'balance', value: bill.amount },
   ];
 }

@@ -1,10 +1,12 @@
 import type { i18n as I18n } from 'i18next';
-import type { AgedBill, AgeingSlab, BillAge } from '../../accounting/ageing';
+import type { AgeingSlab, BillAge } from '../../accounting/ageing';
 import { formatDate } from '../../accounting/dates';
 import { formatAmount, formatRupees } from '../../accounting/money';
 import type { OpenBill } from '../../accounting/openBills';
+import type { PartyOutstanding } from './partyOutstanding';
 
-const MAX_LISTED_BILL_COUNT = 10;
+/** The `maxBillCount` for a chat message. */
+export const MAX_LISTED_BILL_COUNT = 10;
 
 export function formatBillReference(
   i18n: I18n,
@@ -38,12 +40,12 @@ export function formatShortSlab({ minAge, maxAge }: AgeingSlab): string {
   return maxAge === null ? `> ${minAge - 1}` : `${minAge}–${maxAge}`;
 }
 
-/** Returns one chat line for each of the first bills, and one that counts the rest. */
+/** Returns one chat line for each loaded bill, and one that counts the rest. */
 export function formatBillLines(
   i18n: I18n,
-  bills: readonly AgedBill[],
+  { bills, billCount }: PartyOutstanding,
 ): string[] {
-  const lines: string[] = bills.slice(0, MAX_LISTED_BILL_COUNT).map(bill =>
+  const lines: string[] = bills.map(bill =>
     i18n.t('outstanding:reminder.billLine', {
       reference: formatBillReference(i18n, bill),
       date: formatDate(bill.date),
@@ -51,7 +53,7 @@ export function formatBillLines(
       age: formatBillAge(i18n, bill),
     }),
   );
-  const count = bills.length - lines.length;
+  const count = billCount - lines.length;
   return count > 0
     ? [...lines, i18n.t('outstanding:reminder.moreBills', { count })]
     : lines;

@@ -224,6 +224,34 @@ describe('overdue days', () => {
   });
 });
 
+it.each([
+  ['after', AS_OF_DATE, 4],
+  ['before', '2026-04-03', 3],
+])(
+  'totals the bills beyond maxBillCount on a date %s the last entry',
+  async (_name, asOfDate, billCount) => {
+    const vouchers = [1, 2, 3, 4].map(day => createSale(`2026-04-0${day}`, 1));
+    const company = await openTestCompany(buildPartyBooks({ vouchers }));
+
+    expect(
+      await getPartyOutstanding(company, 'Sharma', parseIsoDate(asOfDate), 2),
+    ).toMatchObject({
+      bills: [{ reference: '1' }, { reference: '2' }],
+      billCount,
+      amount: billCount * 100,
+    });
+  },
+);
+
+it('reports no overdue amount for an advance', async () => {
+  const vouchers = [createReceipt('2026-04-01', 100)];
+
+  expect(await getOutstanding({ vouchers })).toMatchObject({
+    isAdvance: true,
+    overdueAmount: 0,
+  });
+});
+
 it.each(['Sales', 'unknown'])(
   'returns null for the non-party ledger id %s',
   async ledgerId => {

@@ -8,7 +8,7 @@ import {
   formatUpiLine,
   type MessageParagraph,
 } from '../documents/messageText';
-import { formatBillLines } from './outstandingText';
+import { formatBillLines, MAX_LISTED_BILL_COUNT } from './outstandingText';
 import { getPartyOutstanding, type PartyOutstanding } from './partyOutstanding';
 
 type BalanceKind =
@@ -35,7 +35,12 @@ export async function composeReminder(
   const { i18n, getToday } = company.account.runtime;
   const outstanding = requireFound(
     i18n,
-    await getPartyOutstanding(company, ledgerId, getToday()),
+    await getPartyOutstanding(
+      company,
+      ledgerId,
+      getToday(),
+      MAX_LISTED_BILL_COUNT,
+    ),
   );
   const context = await getDocumentContext(company);
   const t = i18n.getFixedT(null, 'outstanding', 'reminder');
@@ -54,7 +59,7 @@ export async function composeReminder(
         date: formatDate(outstanding.asOfDate),
       }),
     ],
-    formatBillLines(i18n, outstanding.bills),
+    formatBillLines(i18n, outstanding),
     balanceKind === 'receivable' ? paymentRequest : [],
   ]);
 }

@@ -19,8 +19,12 @@ const MIN_TRIGRAM_WORD_LENGTH = 6;
 /**
  * Returns `word` and the parts of it that a misspelt name can still contain. One wrong letter
  * leaves at least one part intact. A short word can stand for initials, as `rk` does for `R.K.`.
+ * A number has to match as typed.
  */
 function getWordFragments(word: string): string[] {
+  if (/^[\d.]+$/.test(word)) {
+    return [word];
+  }
   if (word.length <= MAX_INITIALS_LENGTH) {
     return [word, Array.from(word).join('.')];
   }
