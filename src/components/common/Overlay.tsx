@@ -3,6 +3,7 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { createStyleHook, MIN_TOUCH_SIZE } from '../../theme';
+import { OverlayToastHost } from './OverlayToastHost';
 
 interface OverlayProps {
   position: 'center' | 'bottom';
@@ -46,6 +47,7 @@ export function Overlay({
         />
         {children}
       </View>
+      <OverlayToastHost />
     </Modal>
   );
 }

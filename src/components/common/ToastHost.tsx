@@ -5,7 +5,10 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastProps,
+} from 'react-native-toast-message';
 import { shadows, spacing, type Tone } from '../../theme';
 import { Card } from './Card';
 import { MenuRowContent } from './MenuRowContent';
@@ -24,9 +27,17 @@ const TOAST_CONFIG: ToastConfig = {
   error: ({ text1 }) => renderToast('danger', CircleAlert, text1),
 };
 
-export function ToastHost(): ReactElement {
+export function ToastHost(
+  props: Pick<ToastProps, 'onShow' | 'onHide'>,
+): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.small} />;
+  return (
+    <Toast
+      {...props}
+      config={TOAST_CONFIG}
+      topOffset={insets.top + spacing.small}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
