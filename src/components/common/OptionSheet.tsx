@@ -29,6 +29,7 @@ interface OptionSheetProps<Value> {
     value: string;
     onChangeText(text: string): void;
     placeholder?: string;
+    autoFocus?: boolean;
   };
   /** Replaces "No matches", for example while the options load. */
   emptyState?: ReactElement;
