@@ -1,7 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { formatDate } from '../../accounting/dates';
+import { useFirms } from '../../hooks/companies/useFirms';
 import { useCompanyOverview } from '../../hooks/useCompanyOverview';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -12,7 +14,10 @@ import { CompanySheet } from './CompanySheet';
 /** The active company's name as a screen title, which opens the list of companies. */
 export function CompanySwitcher(): ReactElement {
   const { t } = useTranslation('sync');
-  const { name } = useCompanyOverview();
+  const { companyId, name, booksFrom } = useCompanyOverview();
+  const hasSplitYears = useFirms().data?.some(
+    firm => firm.companyId === companyId && firm.workbooks.length > 1,
+  );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -21,9 +26,16 @@ export function CompanySwitcher(): ReactElement {
         onPress={() => setIsSheetOpen(true)}
         style={styles.switcher}
       >
-        <AppText variant="mediumFigure" numberOfLines={2} style={styles.name}>
-          {name}
-        </AppText>
+        <View style={styles.texts}>
+          <AppText variant="mediumFigure" numberOfLines={2}>
+            {name}
+          </AppText>
+          {hasSplitYears && (
+            <AppText variant="caption" color="secondaryText">
+              {t('companies.booksFrom', { date: formatDate(booksFrom) })}
+            </AppText>
+          )}
+        </View>
         <IconTile icon={ChevronDown} size={28} />
       </Touchable>
       {isSheetOpen && <CompanySheet onClose={() => setIsSheetOpen(false)} />}
@@ -38,5 +50,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.small,
   },
-  name: { flexShrink: 1 },
+  texts: { flexShrink: 1 },
 });

@@ -180,6 +180,8 @@ export const BOOKS_TABLES = [
 /** Created after the rows of a first import, which is faster than maintaining them row by row. */
 export const BOOKS_INDEXES = [
   'CREATE INDEX ledgers_by_group ON ledgers (group_key)',
+  'CREATE INDEX ledgers_by_name ON ledgers (name COLLATE NOCASE, ledger_id)',
+  'CREATE INDEX stock_items_by_name ON stock_items (name COLLATE NOCASE, item_id)',
   'CREATE INDEX opening_bills_by_ledger ON opening_bills (ledger_key)',
   'CREATE UNIQUE INDEX vouchers_by_id ON vouchers (voucher_id)',
   'CREATE INDEX vouchers_by_partition ON vouchers (partition_name)',

@@ -50,6 +50,14 @@ it('syncs on return to the foreground', async () => {
   expect(await getPartyBalance(fixture.company)).toBe(750);
 });
 
+it('recovers at start if the file of the books was lost', async () => {
+  await fixture.company.books.deleteFile();
+
+  await startApp();
+
+  expect(await screen.findByText('Synced')).toBeOnTheScreen();
+});
+
 it('shows the time of the last sync on Home while offline', async () => {
   fixture.google.setInterceptor(() => 'disconnect');
 

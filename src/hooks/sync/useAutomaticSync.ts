@@ -6,7 +6,6 @@ import { runSync } from '../../store/slices/syncSlice';
 import { useCompany } from '../useCompany';
 import { useForegroundEffect } from '../useForegroundEffect';
 import { useAppDispatch } from '../useStore';
-import { useSyncNotificationPress } from './useSyncNotificationPress';
 
 const EXPORT_RETRY_INTERVAL_MS = 60_000;
 
@@ -51,5 +50,4 @@ export function useAutomaticSync(): void {
   }, [isWaitingForExport]);
 
   useForegroundEffect(syncIfIdle);
-  useSyncNotificationPress();
 }

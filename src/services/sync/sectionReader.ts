@@ -96,7 +96,7 @@ export class SectionReader {
           throw new WorkbookError(errors);
         }
         readCellCount += section.cellCount;
-        await this.attempt.reportProgress(
+        this.attempt.onProgress?.(
           (READ_PROGRESS_SHARE * readCellCount) / Math.max(totalCellCount, 1),
         );
       }

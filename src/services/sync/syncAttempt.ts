@@ -8,7 +8,7 @@ export type SyncTrigger =
   /** Pull to refresh. Ignores Drive's modified time and also finds edits made by hand. */
   | 'manual'
   | 'foreground'
-  /** Never imports, starts over or waits on a timer. */
+  /** Never imports, retries or starts over. */
   | 'background';
 
 /** One pass over one export of a workbook. */
@@ -19,5 +19,5 @@ export interface SyncAttempt {
   modifiedTime: string;
   control: ControlSheets;
   sections: Section[];
-  reportProgress(fraction: number): Promise<void>;
+  onProgress?(fraction: number): void;
 }

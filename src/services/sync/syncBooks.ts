@@ -26,19 +26,8 @@ const NO_CHANGES: SyncSuccess = {
 
 export interface SyncOptions {
   trigger: SyncTrigger;
-  /** Receives a fraction from 0 to 1. The sync waits on a timer after each call. */
+  /** Receives a fraction from 0 to 1. */
   onProgress?(fraction: number): void;
-}
-
-async function reportProgress(
-  { onProgress }: SyncOptions,
-  fraction: number,
-): Promise<void> {
-  if (onProgress) {
-    onProgress(fraction);
-    // Lets the screen draw and handle touches between two sections.
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
-  }
 }
 
 async function updateOrImportBooks(
@@ -70,12 +59,11 @@ async function runAttempt(
   options: SyncOptions,
   checkpoint: SyncCheckpoint | null,
 ): Promise<SyncSuccess> {
-  const { trigger } = options;
+  const { trigger, onProgress } = options;
   const modifiedTime = await source.getModifiedTime();
   if (trigger !== 'manual' && modifiedTime === checkpoint?.modifiedTime) {
     return NO_CHANGES;
   }
-  await reportProgress(options, 0);
   const control = await readControlSheets(source);
   try {
     const attempt: SyncAttempt = {
@@ -84,7 +72,7 @@ async function runAttempt(
       modifiedTime,
       control,
       sections: await listSections(source, control),
-      reportProgress: fraction => reportProgress(options, fraction),
+      onProgress,
     };
     return await updateOrImportBooks(account, attempt, checkpoint);
   } catch (error) {

@@ -1,8 +1,9 @@
 import { updateWorkbook } from '../../database/account/workbookQueries';
 import { selectCompany } from '../../database/books/companyQueries';
 import type { AccountContext } from '../accountContext';
-import type { CompanyReference } from '../companyContext';
+import { type CompanyReference, getCompanyContext } from '../companyContext';
 import { logError } from '../logError';
+import { linkBillsToTally } from '../pos/tallyLinks';
 import type { SyncTrigger } from './syncAttempt';
 import { syncBooks, type SyncOptions } from './syncBooks';
 import { getSyncFailure, SyncError, type SyncFailure } from './syncFailure';
@@ -23,6 +24,14 @@ async function recordSuccess(
   const timestamp = account.runtime.dependencies.clock.getTimestamp();
   const books = account.getBooksDatabase(workbookId);
   const { companyId, name, booksFrom } = await books.read(selectCompany);
+  const company = { workbookId, companyId };
+  // Only an import or a deletion can break the link of a POS bill.
+  const canBreakLinks =
+    outcome.status === 'imported' || outcome.deletedCount > 0;
+  await linkBillsToTally(
+    getCompanyContext(account, company),
+    canBreakLinks ? 'all' : 'unlinked',
+  );
   await account.database.write(async writer => {
     await updateWorkbook(writer, {
       workbookId,
@@ -37,7 +46,7 @@ async function recordSuccess(
       outcome,
     });
   });
-  return { company: { workbookId, companyId }, outcome };
+  return { company, outcome };
 }
 
 async function recordFailure(

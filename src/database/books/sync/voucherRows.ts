@@ -1,25 +1,23 @@
-import type {
-  Entry,
-  EpochDay,
-  InventoryLine,
-  Voucher,
-} from '@lekhapal/workbook';
+import type { Voucher } from '@lekhapal/workbook';
 import { getVoucherTotals } from '../../../accounting/voucherTotals';
+import type { SqlValue } from '../../../platform/sqlite';
 import type { SqlRow } from '../../insertRows';
 import { getMaster, type MasterIndex } from './masterIndex';
 import { hashRows } from './rowHash';
 
-/** A voucher as the values to store, without the columns that depend on its row key. */
+/** The `voucher_key` of a line until `insertVouchers` sets it, so that the hash does not depend on it. */
+const UNASSIGNED_KEY = 0;
+
+/** A voucher as the values to store. */
 export interface VoucherRows {
   voucherId: string;
-  date: EpochDay;
   number: string;
   /** In the order of `VOUCHER_COLUMNS`. */
   values: SqlRow;
   /** In the order of `ENTRY_COLUMNS`. */
-  entries: SqlRow[];
+  entries: SqlValue[][];
   /** In the order of `INVENTORY_COLUMNS`. */
-  inventoryLines: SqlRow[];
+  inventoryLines: SqlValue[][];
   /** JSON. Sync compares it as text, which is far faster than hashing it in JavaScript. */
   printDetails: string | null;
   /** Covers `values`, `entries` and `inventoryLines`. */
@@ -73,6 +71,9 @@ function getVoucherValues(
 }
 
 export const ENTRY_COLUMNS = [
+  'voucher_key',
+  'date',
+  'line_index',
   'ledger_key',
   'amount',
   'bill_ref',
@@ -81,18 +82,27 @@ export const ENTRY_COLUMNS = [
   'gst_rate',
 ];
 
-function getEntryValues(entry: Entry, { ledgers }: MasterIndex): SqlRow {
-  return [
+function buildEntryRows(
+  { date, entries }: Voucher,
+  { ledgers }: MasterIndex,
+): SqlValue[][] {
+  return entries.map((entry, lineIndex) => [
+    UNASSIGNED_KEY,
+    date,
+    lineIndex,
     getMaster(ledgers, entry.ledgerId).key,
     entry.amount,
     entry.billRef ?? null,
     entry.dueDate ?? null,
     entry.hsn ?? null,
     entry.gstRate ?? null,
-  ];
+  ]);
 }
 
 export const INVENTORY_COLUMNS = [
+  'voucher_key',
+  'date',
+  'line_index',
   'item_key',
   'direction',
   'stock_quantity',
@@ -106,11 +116,14 @@ export const INVENTORY_COLUMNS = [
   'description',
 ];
 
-function getInventoryValues(
-  line: InventoryLine,
+function buildInventoryRows(
+  { date, inventoryLines }: Voucher,
   { items }: MasterIndex,
-): SqlRow {
-  return [
+): SqlValue[][] {
+  return inventoryLines.map((line, lineIndex) => [
+    UNASSIGNED_KEY,
+    date,
+    lineIndex,
     getMaster(items, line.itemId).key,
     line.direction,
     line.stockQuantity,
@@ -122,7 +135,7 @@ function getInventoryValues(
     line.gstRate ?? null,
     line.hsn ?? null,
     line.description ?? null,
-  ];
+  ]);
 }
 
 /** The lines of a cancelled voucher are dropped, so that no query has to exclude them. */
@@ -135,13 +148,10 @@ export function buildVoucherRows(
     ? { ...parsedVoucher, entries: [], inventoryLines: [] }
     : parsedVoucher;
   const values = getVoucherValues(voucher, partitionName, index);
-  const entries = voucher.entries.map(entry => getEntryValues(entry, index));
-  const inventoryLines = voucher.inventoryLines.map(line =>
-    getInventoryValues(line, index),
-  );
+  const entries = buildEntryRows(voucher, index);
+  const inventoryLines = buildInventoryRows(voucher, index);
   return {
     voucherId: voucher.id,
-    date: voucher.date,
     number: voucher.number,
     values,
     entries,

@@ -1,6 +1,6 @@
 import type { EpochDay } from '@lekhapal/workbook';
 import { getNumberOrder } from '../../../accounting/numberOrder';
-import type { SqlReader, SqlWriter } from '../../../platform/sqlite';
+import type { SqlReader, SqlValue, SqlWriter } from '../../../platform/sqlite';
 import { insertRows, type SqlRow, type TableColumns } from '../../insertRows';
 import { buildKeyCondition } from '../../keyFilter';
 import type { MasterKeys } from './masterWriter';
@@ -10,8 +10,6 @@ import {
   VOUCHER_COLUMNS,
   type VoucherRows,
 } from './voucherRows';
-
-const LINE_KEY_COLUMNS = ['date', 'voucher_key', 'line_index'];
 
 const VOUCHERS: TableColumns = {
   name: 'vouchers',
@@ -29,16 +27,27 @@ const PRINT_DETAILS: TableColumns = {
 };
 const ENTRIES: TableColumns = {
   name: 'entries',
-  columns: [...ENTRY_COLUMNS, ...LINE_KEY_COLUMNS],
+  columns: ENTRY_COLUMNS,
 };
 const INVENTORY_LINES: TableColumns = {
   name: 'inventory_lines',
-  columns: [...INVENTORY_COLUMNS, ...LINE_KEY_COLUMNS],
+  columns: INVENTORY_COLUMNS,
 };
 
 /** The ledgers and items that some vouchers have lines for, and the earliest of their dates. */
 export interface VoucherScope extends MasterKeys {
   fromDate: EpochDay;
+}
+
+function appendLines(
+  rows: SqlRow[],
+  lines: SqlValue[][],
+  voucherKey: number,
+): void {
+  for (let lineIndex = 0; lineIndex < lines.length; lineIndex++) {
+    lines[lineIndex][0] = voucherKey;
+    rows.push(lines[lineIndex]);
+  }
 }
 
 /** Returns the keys that it assigned to `vouchers`. */
@@ -66,12 +75,8 @@ export async function insertVouchers(
     if (voucher.printDetails !== null) {
       detailRows.push([key, voucher.printDetails]);
     }
-    voucher.entries.forEach((values, lineIndex) =>
-      entryRows.push(values.concat([voucher.date, key, lineIndex])),
-    );
-    voucher.inventoryLines.forEach((values, lineIndex) =>
-      inventoryRows.push(values.concat([voucher.date, key, lineIndex])),
-    );
+    appendLines(entryRows, voucher.entries, key);
+    appendLines(inventoryRows, voucher.inventoryLines, key);
   });
   await insertRows(writer, VOUCHERS, voucherRows);
   await insertRows(writer, PRINT_DETAILS, detailRows);
