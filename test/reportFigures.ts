@@ -7,7 +7,7 @@ export function parsePeriod(from, to) {
   return { from: parseIsoDate(from), to: parseIsoDate(to) };
 }
 
-export const LAST_YEAR = parsePeriod('2025-04-01', '2026-03-31');
+export const LAST_FINANCIAL_YEAR = parsePeriod('2025-04-01', '2026-03-31');
 export const THIS_YEAR = parsePeriod('2026-04-01', '2027-03-31');
 export const BOTH_YEARS = parsePeriod('2025-04-01', '2027-03-31');
 export const MAY = parsePeriod('2026-05-01', '2026-05-31');

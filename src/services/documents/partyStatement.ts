@@ -62,8 +62,6 @@ export async function getPartyStatement(
     particulars: [row.particulars, narrations?.get(row.voucherId)]
       .filter(Boolean)
       .join(': '),
-    narration: null,
-    reference: null,
   }));
   return { balance, rows: partyRows };
 }

@@ -101,7 +101,10 @@ export interface RowFilter {
   includesEmptyRows: boolean;
 }
 
-/** Lists `levelCount` levels of the tree. A search lists the matches of every level instead, empty ones too. */
+/**
+ * Lists `levelCount` levels of the tree. A search lists the matches of every level instead, empty
+ * ones too.
+ */
 export function listBalanceRows(
   nodes: BalanceNode[],
   levelCount: number,

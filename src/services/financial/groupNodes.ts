@@ -40,7 +40,10 @@ export function createLedgerNode(
   };
 }
 
-/** The stock row stands for Stock-in-Hand, which keeps a row only for entries that a hand-made workbook posts to it. */
+/**
+ * The stock row stands for Stock-in-Hand, which keeps a row only for entries that a hand-made
+ * workbook posts to it.
+ */
 function hasOwnRow(node: BalanceNode, isStockInHand: boolean): boolean {
   return !(isStockInHand && isEmptyNode(node));
 }

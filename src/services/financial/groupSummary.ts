@@ -44,7 +44,10 @@ export interface GroupSummary {
 
 type GroupContent = Pick<BalanceNode, 'amounts' | 'children'>;
 
-/** Other reports show the stock as one row beside this group. Its own summary has the source of that value. */
+/**
+ * Other reports show the stock as one row beside this group. Its own summary has the source of
+ * that value.
+ */
 async function readStockInHandContent(
   context: ReportContext,
   group: GroupBranch,

@@ -1,7 +1,7 @@
 import {
   BOTH_YEARS,
   createCashSale,
-  LAST_YEAR,
+  LAST_FINANCIAL_YEAR,
   MAY,
   openJournal,
   parsePeriod,
@@ -87,7 +87,12 @@ describe('getLedgerBalances', () => {
   });
 
   it.each([
-    ['stays in the ledger in the year of booksFrom', 'Sales', LAST_YEAR, -700],
+    [
+      'stays in the ledger in the year of booksFrom',
+      'Sales',
+      LAST_FINANCIAL_YEAR,
+      -700,
+    ],
     [
       'stays in the ledger after booksFrom',
       'Sales',

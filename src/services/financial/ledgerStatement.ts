@@ -5,16 +5,15 @@ import {
   type StatementAudience,
 } from '../../database/books/lineSources';
 import type { VoucherRowFilter } from '../../database/books/voucherRowQueries';
-import type { SqlReader } from '../../platform/sqlite';
 import type { CompanyContext } from '../companyContext';
-import type { Page } from '../page';
 import { readLedgerBalances } from './ledgerBalances';
 import {
-  readAllRows,
-  readRowPage,
+  getAllRunningRows,
+  getRunningPage,
   type RowCursor,
+  type RunningPage,
+  type RunningReport,
   type RunningRow,
-  type RunningRowQuery,
 } from './runningRows';
 
 export interface StatementRequest extends VoucherRowFilter {
@@ -34,28 +33,21 @@ export interface LedgerStatement {
   rows: StatementRow[];
 }
 
-export interface StatementPage extends Page<StatementRow, RowCursor> {
-  /** Null if the ledger does not exist. */
-  balance: LedgerPeriodBalance | null;
-}
-
-async function readBalance(
-  reader: SqlReader,
-  { ledgerId, period }: StatementRequest,
-): Promise<LedgerPeriodBalance | null> {
-  const [balance] = await readLedgerBalances(reader, period, { ledgerId });
-  return balance ?? null;
-}
-
-function createRowQuery(
+function defineStatement(
   request: StatementRequest,
-  balance: LedgerPeriodBalance,
-): RunningRowQuery<StatementRow> {
+): RunningReport<LedgerPeriodBalance, StatementRow> {
+  const { ledgerId, period, audience = 'owner' } = request;
   return {
-    source: createLedgerLineSource(balance, request.audience ?? 'owner'),
-    filter: request,
-    openingBalance: balance.openingBalance,
-    getChange: row => row.amount,
+    async readBalance(reader) {
+      const [balance] = await readLedgerBalances(reader, period, { ledgerId });
+      return balance ?? null;
+    },
+    createRowQuery: balance => ({
+      source: createLedgerLineSource(balance, audience),
+      filter: request,
+      openingBalance: balance.openingBalance,
+      getChange: row => row.amount,
+    }),
   };
 }
 
@@ -63,18 +55,8 @@ export function getStatementPage(
   company: CompanyContext,
   request: StatementRequest,
   cursor: RowCursor | null,
-): Promise<StatementPage> {
-  return company.books.read(async reader => {
-    const balance = await readBalance(reader, request);
-    if (!balance) {
-      return { balance, rows: [], nextCursor: null };
-    }
-    const query = createRowQuery(request, balance);
-    return {
-      balance,
-      ...(await readRowPage<StatementRow>(reader, query, cursor)),
-    };
-  });
+): Promise<RunningPage<LedgerPeriodBalance, StatementRow>> {
+  return getRunningPage(company, defineStatement(request), cursor);
 }
 
 /** Returns every row, or null if the ledger does not exist. */
@@ -82,12 +64,5 @@ export function getLedgerStatement(
   company: CompanyContext,
   request: StatementRequest,
 ): Promise<LedgerStatement | null> {
-  return company.books.read(async reader => {
-    const balance = await readBalance(reader, request);
-    if (!balance) {
-      return null;
-    }
-    const query = createRowQuery(request, balance);
-    return { balance, rows: await readAllRows<StatementRow>(reader, query) };
-  });
+  return getAllRunningRows(company, defineStatement(request));
 }

@@ -1,6 +1,6 @@
 import {
   BOTH_YEARS,
-  LAST_YEAR,
+  LAST_FINANCIAL_YEAR,
   listBalances,
   MAY,
   openJournal,
@@ -48,7 +48,7 @@ describe('getProfitAndLoss', () => {
   });
 
   it.each([
-    ['the first year', LAST_YEAR, [100, 225, 225, 225]],
+    ['the first year', LAST_FINANCIAL_YEAR, [100, 225, 225, 225]],
     ['a later year', THIS_YEAR, [225, 75, 720, 670]],
     ['a month in the middle of a year', MAY, [150, 75, 395, 345]],
     ['two years', BOTH_YEARS, [100, 75, 945, 895]],
@@ -77,7 +77,7 @@ describe('getProfitAndLoss', () => {
       parsePeriod('2025-04-01', '2025-12-31'),
       70,
     ],
-    ['its closing value on that day', LAST_YEAR, 90],
+    ['its closing value on that day', LAST_FINANCIAL_YEAR, 90],
     ['its latest earlier closing value', MAY, 90],
   ])(
     'without integrated inventory, values a Stock-in-Hand ledger at %s',
@@ -112,7 +112,11 @@ describe('getProfitAndLoss', () => {
       parsePeriod('2026-06-01', '2026-06-30'),
       0,
     ],
-    ['leaves an opening income balance out of an earlier year', LAST_YEAR, 0],
+    [
+      'leaves an opening income balance out of an earlier year',
+      LAST_FINANCIAL_YEAR,
+      0,
+    ],
   ])('%s', async (_name, period, expected) => {
     const journal = {
       company: { booksFrom: '2026-05-01' },

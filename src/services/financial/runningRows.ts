@@ -7,6 +7,7 @@ import {
   type VoucherSortKey,
 } from '../../database/books/voucherRowQueries';
 import type { SqlReader } from '../../platform/sqlite';
+import type { CompanyContext } from '../companyContext';
 import type { Page } from '../page';
 
 /** About two screens of rows. */
@@ -19,12 +20,24 @@ export interface RunningRow extends VoucherRow {
 
 export type RowCursor = VoucherSortKey & Pick<RunningRow, 'runningBalance'>;
 
-export interface RunningRowQuery<Row> {
+interface RunningRowQuery<Row> {
   source: LineSource;
   filter: VoucherRowFilter;
   openingBalance: number;
   /** Returns the sum of `source.change` for a row. */
   getChange(row: Row): number;
+}
+
+/** Defines a list of one ledger's or item's vouchers with a running balance. */
+export interface RunningReport<Balance, Row> {
+  /** Returns null if the ledger or item does not exist. */
+  readBalance(reader: SqlReader): Promise<Balance | null>;
+  createRowQuery(balance: Balance): RunningRowQuery<Row>;
+}
+
+export interface RunningPage<Balance, Row> extends Page<Row, RowCursor> {
+  /** Null if the ledger or item does not exist. */
+  balance: Balance | null;
 }
 
 export function hidesRows(filter: VoucherRowFilter): boolean {
@@ -43,7 +56,7 @@ function assignRunningBalances<Row extends RunningRow>(
   }
 }
 
-export async function readRowPage<Row extends RunningRow>(
+async function readRowPage<Row extends RunningRow>(
   reader: SqlReader,
   { source, filter, openingBalance, getChange }: RunningRowQuery<Row>,
   cursor: RowCursor | null,
@@ -75,7 +88,7 @@ export async function readRowPage<Row extends RunningRow>(
   return { rows, nextCursor: hasNextPage ? rows[rows.length - 1] : null };
 }
 
-export async function readAllRows<Row extends RunningRow>(
+async function readAllRows<Row extends RunningRow>(
   reader: SqlReader,
   { source, filter, openingBalance, getChange }: RunningRowQuery<Row>,
 ): Promise<Row[]> {
@@ -89,4 +102,32 @@ export async function readAllRows<Row extends RunningRow>(
   const matchingRows = await selectVoucherRows(reader, source, filter);
   const matchingIds = new Set(matchingRows.map(row => row.voucherId));
   return rows.filter(row => matchingIds.has(row.voucherId));
+}
+
+export function getRunningPage<Balance, Row extends RunningRow>(
+  company: CompanyContext,
+  report: RunningReport<Balance, Row>,
+  cursor: RowCursor | null,
+): Promise<RunningPage<Balance, Row>> {
+  return company.books.read(async reader => {
+    const balance = await report.readBalance(reader);
+    const page = balance
+      ? await readRowPage(reader, report.createRowQuery(balance), cursor)
+      : { rows: [], nextCursor: null };
+    return { balance, ...page };
+  });
+}
+
+export function getAllRunningRows<Balance, Row extends RunningRow>(
+  company: CompanyContext,
+  report: RunningReport<Balance, Row>,
+): Promise<{ balance: Balance; rows: Row[] } | null> {
+  return company.books.read(async reader => {
+    const balance = await report.readBalance(reader);
+    if (!balance) {
+      return null;
+    }
+    const rows = await readAllRows(reader, report.createRowQuery(balance));
+    return { balance, rows };
+  });
 }

@@ -1,5 +1,5 @@
 import {
-  LAST_YEAR,
+  LAST_FINANCIAL_YEAR,
   listCsvLines,
   MAY,
   openJournal,
@@ -12,7 +12,7 @@ import { buildItemMovementTable } from './stockTables';
 
 describe('item movement', () => {
   it('lists the vouchers between the opening and the closing stock', async () => {
-    const request = { itemId: 'Bolt', period: LAST_YEAR };
+    const request = { itemId: 'Bolt', period: LAST_FINANCIAL_YEAR };
 
     const movement = await getItemMovement(
       await openJournal(TRADER_JOURNAL),

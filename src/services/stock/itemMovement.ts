@@ -9,13 +9,13 @@ import type { SqlReader } from '../../platform/sqlite';
 import type { CompanyContext } from '../companyContext';
 import type { ReportRequest } from '../financial/reportContext';
 import {
-  readAllRows,
-  readRowPage,
+  getAllRunningRows,
+  getRunningPage,
   type RowCursor,
+  type RunningPage,
+  type RunningReport,
   type RunningRow,
-  type RunningRowQuery,
 } from '../financial/runningRows';
-import type { Page } from '../page';
 import { readItemBalances } from './itemBalances';
 
 export interface ItemMovementRequest extends ReportRequest {
@@ -34,11 +34,6 @@ export interface ItemMovementRow extends RunningRow, StockFlow {}
 export interface ItemMovement {
   balance: ItemPeriodBalance;
   rows: ItemMovementRow[];
-}
-
-export interface ItemMovementPage extends Page<ItemMovementRow, RowCursor> {
-  /** Null if the item does not exist. */
-  balance: ItemPeriodBalance | null;
 }
 
 async function readBalance(
@@ -63,15 +58,17 @@ async function readBalance(
   };
 }
 
-function createRowQuery(
+function defineMovement(
   request: ItemMovementRequest,
-  balance: ItemPeriodBalance,
-): RunningRowQuery<ItemMovementRow> {
+): RunningReport<ItemPeriodBalance, ItemMovementRow> {
   return {
-    source: createItemLineSource(request.itemId),
-    filter: request,
-    openingBalance: balance.openingQuantity,
-    getChange: row => row.inwardQuantity - row.outwardQuantity,
+    readBalance: reader => readBalance(reader, request),
+    createRowQuery: balance => ({
+      source: createItemLineSource(request.itemId),
+      filter: request,
+      openingBalance: balance.openingQuantity,
+      getChange: row => row.inwardQuantity - row.outwardQuantity,
+    }),
   };
 }
 
@@ -79,18 +76,8 @@ export function getItemMovementPage(
   company: CompanyContext,
   request: ItemMovementRequest,
   cursor: RowCursor | null,
-): Promise<ItemMovementPage> {
-  return company.books.read(async reader => {
-    const balance = await readBalance(reader, request);
-    if (!balance) {
-      return { balance, rows: [], nextCursor: null };
-    }
-    const query = createRowQuery(request, balance);
-    return {
-      balance,
-      ...(await readRowPage<ItemMovementRow>(reader, query, cursor)),
-    };
-  });
+): Promise<RunningPage<ItemPeriodBalance, ItemMovementRow>> {
+  return getRunningPage(company, defineMovement(request), cursor);
 }
 
 /** Returns every row, or null if the item does not exist. */
@@ -98,16 +85,5 @@ export function getItemMovement(
   company: CompanyContext,
   request: ItemMovementRequest,
 ): Promise<ItemMovement | null> {
-  return company.books.read(async reader => {
-    const balance = await readBalance(reader, request);
-    return (
-      balance && {
-        balance,
-        rows: await readAllRows<ItemMovementRow>(
-          reader,
-          createRowQuery(request, balance),
-        ),
-      }
-    );
-  });
+  return getAllRunningRows(company, defineMovement(request));
 }
