@@ -9,6 +9,15 @@ function isCreateStatement(sql: string): boolean {
   return /^\s*CREATE\b/i.test(sql);
 }
 
+function buildCommand(sql: string): string {
+  // Several statements can create a temporary table of the same name.
+  const temporaryTableName = /^\s*CREATE TEMP TABLE (\w+)/i.exec(sql)?.[1];
+  if (temporaryTableName) {
+    return `DROP TABLE IF EXISTS ${temporaryTableName}; ${sql.trim()};`;
+  }
+  return `${isCreateStatement(sql) ? '' : 'EXPLAIN '}${sql.trim()};`;
+}
+
 function countLines(text: string): number {
   return text.split('\n').length;
 }
@@ -28,7 +37,7 @@ export function findInvalidStatements(
     ...statements.filter(isCreateStatement),
     ...statements.filter(statement => !isCreateStatement(statement)),
   ]) {
-    const command = `${isCreateStatement(sql) ? '' : 'EXPLAIN '}${sql.trim()};`;
+    const command = buildCommand(sql);
     sqlByLineNumber.set(lineNumber, sql);
     lineNumber += countLines(command);
     script += `${command}\n`;
