@@ -13,7 +13,7 @@ export interface BillAllocation {
   voucherNumber: string | null;
 }
 
-export interface PartyHistory {
+interface PartyHistory {
   booksFrom: EpochDay;
   openingBalance: Paise;
   creditDays: number;

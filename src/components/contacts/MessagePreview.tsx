@@ -14,19 +14,22 @@ const BOLD_SPAN = /\*([^*\n]+)\*/;
 interface MessagePreviewProps {
   message: string;
   fileName?: string;
+  /** Removes the height limit, for a preview that is not in a sheet. */
+  isFullHeight?: boolean;
 }
 
 /** A chat bubble with the text and the attachment of an outgoing message. */
 export function MessagePreview({
   message,
   fileName,
+  isFullHeight = false,
 }: MessagePreviewProps): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
       nestedScrollEnabled
       persistentScrollbar
-      style={styles.bubble}
+      style={[styles.bubble, !isFullHeight && styles.limitedHeight]}
       contentContainerStyle={styles.content}
     >
       {fileName ? (
@@ -53,8 +56,8 @@ export function MessagePreview({
 }
 
 const useStyles = createStyleHook(colors => ({
+  limitedHeight: { maxHeight: MAX_HEIGHT },
   bubble: {
-    maxHeight: MAX_HEIGHT,
     borderRadius: radii.medium,
     borderWidth: 1,
     borderColor: colors.border,

@@ -94,7 +94,8 @@ export function OutstandingScreen({
         />
       }
     >
-      <QueryView query={query}>
+      {/* The key returns the list to its top when the side or the order changes. */}
+      <QueryView key={options.side + options.sortKey} query={query}>
         {({ view, report }) =>
           view === 'partyWise' ? (
             <PartyWiseList

@@ -2,7 +2,7 @@ import { parseTypedMobileNumber } from '@lekhapal/workbook';
 import type { i18n as I18n } from 'i18next';
 import { object, type ObjectSchema, string } from 'yup';
 
-export interface MobileNumberForm {
+interface MobileNumberForm {
   mobileNumber: string;
 }
 
