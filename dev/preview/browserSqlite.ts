@@ -10,6 +10,15 @@ import { bindLikeAndroid } from '../../test/fakes/androidBinding';
 
 const sqlJsPromise = initSqlJs({ locateFile: () => wasmUrl });
 
+/** Lets the page paint between statements, as the phone's asynchronous driver does. */
+function waitForNextTask(): Promise<unknown> {
+  const { port1, port2 } = new MessageChannel();
+  return new Promise(resolve => {
+    port1.onmessage = resolve;
+    port2.postMessage(null);
+  });
+}
+
 function createConnection(database: Database, fileName: string): SqlConnection {
   return {
     async query<Row>(sql: string, parameters?: readonly SqlValue[]) {
@@ -23,6 +32,7 @@ function createConnection(database: Database, fileName: string): SqlConnection {
       return rows;
     },
     async execute(sql, parameters) {
+      await waitForNextTask();
       database.run(sql, bindLikeAndroid(sql, parameters));
       if (sql === 'COMMIT') {
         await set(fileName, database.export());
