@@ -18,10 +18,10 @@ export function getExclusiveRate(
   line: BillLine,
   ratesIncludeTax: boolean,
 ): number {
-  const includedGstRate = ratesIncludeTax ? parseTypedNumber(line.gstRate) : 0;
-  return roundRate(
-    excludeTax(new Big(parseTypedNumber(line.rate)), includedGstRate),
-  );
+  const rate = parseTypedNumber(line.rate);
+  return ratesIncludeTax
+    ? roundRate(excludeTax(new Big(rate), parseTypedNumber(line.gstRate)))
+    : rate;
 }
 
 /** Returns the item's last sale rate as the text of the rate field, or '' if it was never sold. */

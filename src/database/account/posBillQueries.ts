@@ -76,11 +76,13 @@ export function buildBillSearchCondition(
   );
 }
 
+/** Matches drafts only if `status` asks for them. */
 function buildFilterCondition(
   scope: BillScope,
   { period, status, searchText }: BillFilter,
 ): SqlFragment {
-  return sql`(status = 'draft' OR date BETWEEN ${period.from} AND ${period.to})
+  const isInPeriod = sql`status <> 'draft' AND date BETWEEN ${period.from} AND ${period.to}`;
+  return sql`${status === 'draft' ? sql`1` : isInPeriod}
     AND ${status ? sql`${STATUS} = ${status}` : sql`1`}
     AND ${buildBillSearchCondition(scope, searchText)}`;
 }
@@ -166,22 +168,18 @@ export function selectLatestSavedBill(
   );
 }
 
-/** Returns drafts first, and then the newest bill first. */
+/** Returns the newest bill first. */
 export function selectBills(
   reader: SqlReader,
   scope: BillScope,
   filter: BillFilter,
   { offset, limit }: RowRange,
 ): Promise<PosBill[]> {
-  const order = sql`ORDER BY number_order <> '', date DESC, number_order DESC, bill_id DESC`;
-  // The subquery sorts index entries, which are far shorter than rows.
   return selectBillsWhere(
     reader,
     scope.companyId,
-    sql`bill_id IN (
-      SELECT bill_id FROM pos_bills WHERE company_id = ${scope.companyId} AND ${buildFilterCondition(scope, filter)}
-      ${order} LIMIT ${limit} OFFSET ${offset}
-    ) ${order}`,
+    sql`${buildFilterCondition(scope, filter)}
+    ORDER BY date DESC, number_order DESC, bill_id DESC LIMIT ${limit} OFFSET ${offset}`,
   );
 }
 

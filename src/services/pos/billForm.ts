@@ -20,12 +20,14 @@ import {
 } from '../../database/books/posQueries';
 import type { CompanyContext } from '../companyContext';
 import { getItemPage } from '../masters/itemMasters';
-import { getLedgerPage, type LedgerMaster } from '../masters/ledgerMasters';
+import type { LedgerMaster } from '../masters/ledgerMasters';
 import type { Page } from '../page';
 import { getPosCompany, getSeller } from './posCompany';
 import { getBill } from './storedBills';
 
 export interface BillFormSource {
+  /** The firm's newest books. */
+  posCompany: CompanyContext;
   seller: Company;
   /** Null for a new bill. */
   bill: PosBill | null;
@@ -53,6 +55,7 @@ export async function getBillFormSource(
   const bill = billId === undefined ? null : await getBill(company, billId);
   const latestBill = await getLatestSavedBill(company);
   return {
+    posCompany: await getPosCompany(company),
     seller: await getSeller(company),
     bill,
     initialDetails: bill?.details ?? {
@@ -68,18 +71,6 @@ export async function getBillableItemPage(
   cursor: number | null,
 ): Promise<Page<BillableItem, number>> {
   return getItemPage(await getPosCompany(company), searchText, cursor);
-}
-
-export async function getBillablePartyPage(
-  company: CompanyContext,
-  searchText: string,
-  cursor: number | null,
-): Promise<Page<LedgerMaster, number>> {
-  return getLedgerPage(
-    await getPosCompany(company),
-    { searchText, partiesOnly: true },
-    cursor,
-  );
 }
 
 export function copyBillParty({

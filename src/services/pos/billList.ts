@@ -47,7 +47,16 @@ export async function getBillPage(
   cursor: number | null,
 ): Promise<Page<PosBill, number>> {
   const range = getPageRange(cursor);
-  return createOffsetPage(await getBills(company, filter, range), range);
+  const page = createOffsetPage(await getBills(company, filter, range), range);
+  if (cursor !== null || filter.status !== undefined) {
+    return page;
+  }
+  const drafts = await getBills(
+    company,
+    { ...filter, status: 'draft' },
+    ALL_ROWS,
+  );
+  return { ...page, rows: drafts.concat(page.rows) };
 }
 
 /** Returns the bills other than drafts, oldest first. */

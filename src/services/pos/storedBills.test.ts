@@ -2,14 +2,22 @@ import {
   LOCAL_SALE,
   openDocumentCompany,
 } from '../../../test/documents/documentBooks';
-import { saveTestBill, syncVouchers } from '../../../test/pos/posBills';
+import {
+  advanceDays,
+  saveTestBill,
+  syncVouchers,
+} from '../../../test/pos/posBills';
+import { createFakeDependencies } from '../../../test/fakes/dependencies';
 import { signInTestUser } from '../../../test/signInTestUser';
 import { ACCOUNT_MIGRATIONS } from '../../database/account/migrations';
 import { applyMigrations } from '../../database/migrate';
+import { createDemoWorkbook } from '../../demo/createDemoWorkbook';
 import { signOut } from '../../store/sessionThunks';
 import { createAppStore } from '../../store/store';
+import { DEMO_ACCOUNT_ID } from '../accountContext';
 import { removeCompany } from '../companies/removeCompany';
 import { getCompanyContext } from '../companyContext';
+import { openDemoCompany } from '../demo/openDemoCompany';
 import { createRuntime } from '../runtime';
 import { deleteBill, getBill } from './storedBills';
 
@@ -45,6 +53,24 @@ it('keeps a bill when the company is removed and downloaded again', async () => 
   expect(await getBill(await syncVouchers(company, []), bill.billId)).toEqual(
     bill,
   );
+});
+
+it('keeps a bill of the demo when its books are generated for a later day', async () => {
+  const runtime = createRuntime(
+    createFakeDependencies({
+      loadDemoWorkbook: async today => createDemoWorkbook(today),
+    }),
+  );
+  const demo = getCompanyContext(
+    runtime.getAccount(DEMO_ACCOUNT_ID),
+    await openDemoCompany(runtime),
+  );
+  const demoBill = await saveTestBill(demo);
+  advanceDays(demo, 1);
+
+  await openDemoCompany(runtime);
+
+  expect(await getBill(demo, demoBill.billId)).toEqual(demoBill);
 });
 
 it('keeps a bill through a restart', async () => {
