@@ -15,7 +15,7 @@ import { OptionSheet } from '../common/OptionSheet';
 
 interface ShareReportButtonProps {
   /** Returns every row of the report, not only the loaded page. */
-  getTable(): Promise<ReportTable> | ReportTable;
+  getTable(format: ReportFormat): Promise<ReportTable> | ReportTable;
 }
 
 export function ShareReportButton({
@@ -26,7 +26,7 @@ export function ShareReportButton({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const share = useSharingAction(async (format: ReportFormat) => {
     setIsSheetOpen(false);
-    await shareReport(company, await getTable(), format);
+    await shareReport(company, await getTable(format), format);
   });
   return (
     <>

@@ -1,3 +1,6 @@
+import { PosBillFormScreen } from '../../screens/pos/PosBillFormScreen';
+import { PosBillScreen } from '../../screens/pos/PosBillScreen';
+import { PosBillsScreen } from '../../screens/pos/PosBillsScreen';
 import type { ScreenMap } from '../routes';
 
 export type PosRoutes = {
@@ -6,4 +9,8 @@ export type PosRoutes = {
   PosBill: { billId: number };
 };
 
-export const posScreens: ScreenMap = {};
+export const posScreens: ScreenMap = {
+  PosBills: PosBillsScreen,
+  PosBillForm: PosBillFormScreen,
+  PosBill: PosBillScreen,
+};
