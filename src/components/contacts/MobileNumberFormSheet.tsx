@@ -1,13 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { getTypedDigits } from '../../services/contacts/mobileNumberFormat';
 import { createMobileNumberSchema } from '../../services/contacts/mobileNumberSchema';
-import { BottomSheet } from '../common/BottomSheet';
-import { Button } from '../common/Button';
-import { DiscardChangesDialog } from '../common/DiscardChangesDialog';
+import { FormSheet } from '../common/FormSheet';
 import { FormTextField } from '../common/FormTextField';
 
 interface MobileNumberFormSheetProps {
@@ -28,8 +26,7 @@ export function MobileNumberFormSheet({
   onSubmit,
   onClose,
 }: MobileNumberFormSheetProps): ReactElement {
-  const { t, i18n } = useTranslation(['masters', 'common']);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const { t, i18n } = useTranslation('masters');
   const { control, handleSubmit, formState } = useForm({
     mode: 'onChange',
     resolver: yupResolver(createMobileNumberSchema(i18n)),
@@ -38,9 +35,12 @@ export function MobileNumberFormSheet({
   const save = useAction(handleSubmit(form => onSubmit(form.mobileNumber)));
 
   return (
-    <BottomSheet
+    <FormSheet
       title={title}
-      onClose={formState.isDirty ? () => setIsConfirmingClose(true) : onClose}
+      isDirty={formState.isDirty}
+      isValid={formState.isValid}
+      save={save}
+      onClose={onClose}
     >
       <FormTextField
         autoFocus
@@ -51,18 +51,6 @@ export function MobileNumberFormSheet({
         hint={hint}
         onSubmitEditing={() => save.run()}
       />
-      <Button
-        label={t('common:save')}
-        isDisabled={!formState.isValid}
-        isLoading={save.isRunning}
-        onPress={save.run}
-      />
-      {isConfirmingClose && (
-        <DiscardChangesDialog
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingClose(false)}
-        />
-      )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

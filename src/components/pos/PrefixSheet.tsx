@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { showSuccessToast } from '../../hooks/toasts';
@@ -10,9 +10,7 @@ import {
   getNextBillNumber,
   setBillPrefix,
 } from '../../services/pos/billNumbers';
-import { BottomSheet } from '../common/BottomSheet';
-import { Button } from '../common/Button';
-import { DiscardChangesDialog } from '../common/DiscardChangesDialog';
+import { FormSheet } from '../common/FormSheet';
 import { FormTextField } from '../common/FormTextField';
 
 interface PrefixSheetProps {
@@ -24,9 +22,8 @@ export function PrefixSheet({
   prefix,
   onClose,
 }: PrefixSheetProps): ReactElement {
-  const { t, i18n } = useTranslation(['pos', 'common']);
+  const { t, i18n } = useTranslation('pos');
   const company = useCompany();
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     mode: 'onChange',
     resolver: yupResolver(createPrefixSchema(i18n)),
@@ -42,9 +39,12 @@ export function PrefixSheet({
     }),
   );
   return (
-    <BottomSheet
+    <FormSheet
       title={t('prefix.title')}
-      onClose={formState.isDirty ? () => setIsConfirmingClose(true) : onClose}
+      isDirty={formState.isDirty}
+      isValid={formState.isValid}
+      save={save}
+      onClose={onClose}
     >
       <FormTextField
         autoFocus
@@ -56,18 +56,6 @@ export function PrefixSheet({
         hint={t('prefix.hint')}
         onSubmitEditing={() => save.run()}
       />
-      <Button
-        label={t('common:save')}
-        isDisabled={!formState.isValid}
-        isLoading={save.isRunning}
-        onPress={save.run}
-      />
-      {isConfirmingClose && (
-        <DiscardChangesDialog
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingClose(false)}
-        />
-      )}
-    </BottomSheet>
+    </FormSheet>
   );
 }
