@@ -150,21 +150,28 @@ export function selectBill(
   return selectFirstBill(reader, companyId, sql`bill_id = ${billId}`);
 }
 
-/** With an `itemId`, considers only the bills that have a line of that item. */
+const LATEST_SAVED = sql`status = 'saved' ORDER BY date DESC, number_order DESC`;
+
 export function selectLatestSavedBill(
   reader: SqlReader,
   companyId: string,
-  itemId?: string,
+): Promise<PosBill | null> {
+  return selectFirstBill(reader, companyId, LATEST_SAVED);
+}
+
+/** Returns the latest saved bill from `minDate` on that has a line of `itemId`. */
+export function selectLatestBillWithItem(
+  reader: SqlReader,
+  companyId: string,
+  itemId: string,
+  minDate: EpochDay,
 ): Promise<PosBill | null> {
   // Android's SQLite has no JSON functions. A name cannot contain this text, because its quotes are escaped.
-  const hasItem =
-    itemId === undefined
-      ? sql`1`
-      : sql`instr(details, ${`"itemId":${JSON.stringify(itemId)}`}) > 0`;
+  const itemJson = `"itemId":${JSON.stringify(itemId)}`;
   return selectFirstBill(
     reader,
     companyId,
-    sql`status = 'saved' AND ${hasItem} ORDER BY date DESC, number_order DESC`,
+    sql`date >= ${minDate} AND instr(details, ${itemJson}) > 0 AND ${LATEST_SAVED}`,
   );
 }
 

@@ -11,13 +11,11 @@ import {
 } from '../../accounting/pos/lineValues';
 import {
   type PosBill,
+  selectLatestBillWithItem,
   selectLatestSavedBill,
 } from '../../database/account/posBillQueries';
 import type { ItemMaster } from '../../database/books/masterQueries';
-import {
-  type SaleRate,
-  selectLastSaleRate,
-} from '../../database/books/posQueries';
+import { selectLastSaleRate } from '../../database/books/posQueries';
 import type { CompanyContext } from '../companyContext';
 import { getItemPage } from '../masters/itemMasters';
 import type { LedgerMaster } from '../masters/ledgerMasters';
@@ -38,22 +36,15 @@ export interface BillFormSource {
 export type BillableItem = Pick<BillLine, 'itemId' | 'name' | 'unit' | 'hsn'> &
   Pick<ItemMaster, 'gstRate'>;
 
-function getLatestSavedBill(
-  { account, companyId }: CompanyContext,
-  itemId?: string,
-): Promise<PosBill | null> {
-  return account.database.read(reader =>
-    selectLatestSavedBill(reader, companyId, itemId),
-  );
-}
-
 /** A new bill enters rates in the same way as the latest one. */
 export async function getBillFormSource(
   company: CompanyContext,
   billId?: number,
 ): Promise<BillFormSource> {
   const bill = billId === undefined ? null : await getBill(company, billId);
-  const latestBill = await getLatestSavedBill(company);
+  const latestBill = await company.account.database.read(reader =>
+    selectLatestSavedBill(reader, company.companyId),
+  );
   return {
     posCompany: await getPosCompany(company),
     seller: await getSeller(company),
@@ -83,20 +74,15 @@ export function copyBillParty({
   return { ledgerId, name, address, state, gstin };
 }
 
-async function getLastPosSale(
-  company: CompanyContext,
+/** Returns the item's rate on the bill, unless it was free. */
+function findBilledRate(
+  { lines, ratesIncludeTax }: BillDetails,
   itemId: string,
-): Promise<SaleRate | null> {
-  const bill = await getLatestSavedBill(company, itemId);
-  if (bill === null) {
-    return null;
-  }
-  const { lines, ratesIncludeTax } = bill.details;
-  const rate = lines
+): number | undefined {
+  return lines
     .filter(line => line.itemId === itemId)
     .map(line => getExclusiveRate(line, ratesIncludeTax))
-    .find(lineRate => lineRate > 0);
-  return rate === undefined ? null : { date: bill.date, rate };
+    .find(rate => rate > 0);
 }
 
 /** Takes the later of Tally's last sale and the last POS bill. On the same day, the POS bill wins. */
@@ -108,10 +94,16 @@ async function getLastSaleRate(
   const tallySale = await books.read(reader =>
     selectLastSaleRate(reader, itemId, account.runtime.getToday()),
   );
-  const posSale = await getLastPosSale(company, itemId);
-  const isTallySaleLater =
-    tallySale !== null && (posSale === null || tallySale.date > posSale.date);
-  return (isTallySaleLater ? tallySale : posSale)?.rate ?? null;
+  const bill = await account.database.read(reader =>
+    selectLatestBillWithItem(
+      reader,
+      company.companyId,
+      itemId,
+      tallySale?.date ?? 0,
+    ),
+  );
+  const billedRate = bill && findBilledRate(bill.details, itemId);
+  return billedRate ?? tallySale?.rate ?? null;
 }
 
 /** Returns a line of one unit at the item's last sale rate. */
