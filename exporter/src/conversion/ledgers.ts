@@ -5,8 +5,8 @@ import {
   parseMobileCell,
   PROFIT_AND_LOSS_LEDGER_NAME,
 } from '@lekhapal/workbook';
+import { findTaxType } from '../../../src/accounting/taxTypes';
 import { getNameKey } from '../records/masters';
-import { findTaxType } from '../records/tax';
 import type { LedgerRecord } from '../records/types';
 import type { ConversionContext } from './context';
 import { getMasterId } from './masterIndex';

@@ -1,3 +1,4 @@
+import { findTaxType } from '../../../src/accounting/taxTypes';
 import {
   getCreditDays,
   getDate,
@@ -16,7 +17,7 @@ import {
 } from '../xml/element';
 import { getAmount, isForeignAmount } from '../xml/numbers';
 import { omitEmptyList } from './emptyValues';
-import { findTaxType, parseHistory, parseTaxHistory } from './tax';
+import { parseHistory, parseTaxHistory } from './tax';
 import type { BankDetails, LedgerRecord, MasterRecord } from './types';
 
 export function getPostalAddress(element: XmlElement): string | undefined {
@@ -112,7 +113,6 @@ export function parseLedgerDetails(
     pan: getText(ledger, 'INCOMETAXNUMBER'),
     creditDays: getCreditDays(ledger),
     dutyHead: findTaxType(getText(ledger, 'GSTDUTYHEAD')),
-    isApportioned: getText(ledger, 'APPROPRIATEFOR') === 'GST' || undefined,
     ...parseTaxHistory(ledger),
     bankDetails: parseBankDetails(ledger),
     openingBills: parseOpeningBills(ledger),
