@@ -17,7 +17,7 @@ import { buildCompanyObject } from './masterObjects';
 import { parseTallyRequest, type TallyRequest } from './tallyRequest';
 import { generateCollectionResponse, renderErrorResponse } from './tallyXml';
 
-export type TallyFault =
+type TallyFault =
   /** An open dialog blocks the server, so no answer comes. */
   | 'dialog'
   | 'disconnect'
@@ -28,7 +28,7 @@ export type TallyFault =
   /** Tally answers for its current period. */
   | 'ignoredDates';
 
-export interface FakeTally {
+interface FakeTally {
   url: string;
   /** The open companies. */
   companies: FakeCompany[];

@@ -1,6 +1,6 @@
 import { constants, deflateSync, inflateSync } from 'node:zlib';
 
-/** Returns a new copy of a value on each call. */
+/** Rebuilds a value that is not kept as objects. */
 export type Loader<Value> = () => Value;
 
 function createLoader<Value>(compressedJson: Buffer): Loader<Value> {

@@ -6,7 +6,7 @@ export const EXIT_CODES = {
   signIn: 5,
   alreadyRunning: 6,
 } as const;
-export type ExportErrorKind = keyof typeof EXIT_CODES;
+type ExportErrorKind = keyof typeof EXIT_CODES;
 
 /** An expected failure. Its message is shown to the accountant and says what to do. */
 export class ExportError extends Error {

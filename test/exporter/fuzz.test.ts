@@ -27,7 +27,7 @@ const LOCATED_MESSAGE = /1\.xml|^[A-Z][\w -]+, .+: Lekhapal cannot accept/s;
 const TRACKED = {
   RATE: '50.00/Box',
   DISCOUNT: ' 5',
-  BATCHALLOCATIONS: [{ TRACKINGNUMBER: 'T' }],
+  BATCHALLOCATIONS: [{ GODOWNNAME: 'Main', TRACKINGNUMBER: 'T' }],
 };
 const BILL = {
   NAME: 'B',
@@ -123,14 +123,12 @@ const EDGE_TEXTS = [
 ];
 
 async function expectResultOrLocatedError(content) {
-  const error = await convertFiles([content]).then(
-    () => null,
-    reason => reason,
-  );
-  if (error) {
-    expect(error).toBeInstanceOf(ExportError);
+  await convertFiles([content]).catch(error => {
+    if (!(error instanceof ExportError)) {
+      throw error;
+    }
     expect(error.message).toMatch(LOCATED_MESSAGE);
-  }
+  });
 }
 
 function runFuzz(contentArbitrary) {

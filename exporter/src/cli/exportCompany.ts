@@ -11,7 +11,7 @@ import type { CompanyRecords } from '../records/types';
 import type { ExportOptions } from './options';
 
 /** Writes a workbook and returns a sentence about the result. */
-export type Destination = (workbook: ExportedWorkbook) => Promise<string>;
+type Destination = (workbook: ExportedWorkbook) => Promise<string>;
 
 export function reportWarning(
   { logger }: ExporterDependencies,

@@ -1,4 +1,4 @@
-import type { InventoryLine } from '@lekhapal/workbook';
+import type { InventoryLine, Paise, Quantity } from '@lekhapal/workbook';
 import { negateAmount } from '../../../src/accounting/money';
 import type { ItemLineRecord, VoucherRecord } from '../records/types';
 import { describeVoucher } from '../records/voucher';
@@ -11,12 +11,21 @@ import {
   getOrCreateItem,
   inheritTaxDetails,
 } from './stockMasters';
-import type { TrackedMovement } from './tracking';
 import { PURCHASE_FLOW, SALES_FLOW, type VoucherClass } from './voucherClasses';
 
-export interface ConvertedLine {
+/** The part of a line's stock effect that is in one godown and batch. */
+export interface BatchMovement {
   line: InventoryLine;
-  trackedMovements: TrackedMovement[];
+  batchKey?: string;
+  /** Equal for the same item, side and tracking number. Absent if there is no tracking number. */
+  trackingKey?: string;
+  quantity: Quantity;
+  value: Paise;
+}
+
+interface ConvertedLine {
+  line: InventoryLine;
+  movements: BatchMovement[];
 }
 
 function negateUnless(keepsSign: boolean, value: number): number {
@@ -71,16 +80,19 @@ export function convertItemLine(
     stockQuantity: getQuantity(record.actualQuantityText, isDirectionIn),
     stockValue: negateUnless(isDirectionIn, record.amount),
   };
-  const trackedMovements = (record.trackedBatches ?? []).map(batch => ({
-    key: JSON.stringify([
-      line.itemId,
-      direction,
-      record.isInward,
-      batch.trackingNumber,
-    ]),
+  const movements = record.batches.map(batch => ({
+    batchKey: batch.batchKey,
+    trackingKey:
+      batch.trackingNumber &&
+      JSON.stringify([
+        line.itemId,
+        direction,
+        record.isInward,
+        batch.trackingNumber,
+      ]),
     line,
     quantity: getQuantity(batch.quantityText, isDirectionIn),
     value: negateUnless(isDirectionIn, batch.amount),
   }));
-  return { line, trackedMovements };
+  return { line, movements };
 }

@@ -7,6 +7,12 @@ import {
   renderVoucher,
 } from '../../../test/exporter/tallyFiles';
 
+function buildGodownLine(godownName, quantity) {
+  return buildInwardLine(quantity, 0, {
+    BATCHALLOCATIONS: [{ GODOWNNAME: godownName }],
+  });
+}
+
 describe('Physical Stock', () => {
   const openingStock = renderItem('Bolt', { OPENINGBALANCE: ' 10 Nos' });
 
@@ -42,7 +48,35 @@ describe('Physical Stock', () => {
     ).toEqual(['out 4 0', 'out 1 0', 'out 4 0']);
   });
 
-  it('adds the counts of one item in two godowns', async () => {
+  it('in one godown leaves the stock of the others', async () => {
+    const item = renderItem('Bolt', {
+      OPENINGBALANCE: ' 15 Nos',
+      BATCHALLOCATIONS: [
+        { GODOWNNAME: 'Main', OPENINGBALANCE: ' 10 Nos' },
+        { GODOWNNAME: 'Shop', OPENINGBALANCE: ' 5 Nos' },
+      ],
+    });
+
+    expect(
+      await listStockEffects(
+        item,
+        renderMovement('Purchase', 10, buildGodownLine('Shop', 2)),
+        renderMovement('Physical Stock', 11, buildGodownLine('Main', 9)),
+        renderMovement('Physical Stock', 12, buildGodownLine('Shop', 4)),
+      ),
+    ).toEqual(['in 2 0', 'out 1 0', 'out 3 0']);
+  });
+
+  it('in a godown also replaces opening stock whose godown is not known', async () => {
+    expect(
+      await listStockEffects(
+        openingStock,
+        renderMovement('Physical Stock', 10, buildGodownLine('Main', 9)),
+      ),
+    ).toEqual(['out 1 0']);
+  });
+
+  it('adds the counts of one item on two lines', async () => {
     expect(
       await listStockEffects(
         openingStock,

@@ -90,30 +90,6 @@ export function getItemPath(
   return group ? [item, ...stockGroups.getAncestorPath(group)] : [item];
 }
 
-function getOpeningQuantity(
-  item: StockItemRecord,
-  context: ConversionContext,
-): Quantity {
-  return convertQuantity(
-    item.openingQuantityText,
-    item,
-    () => item.location,
-    context,
-  );
-}
-
-/** By item id. */
-export function getOpeningQuantities(
-  context: ConversionContext,
-): Map<string, Quantity> {
-  return new Map(
-    context.stockItems.masters.map(item => [
-      getMasterId(item),
-      getOpeningQuantity(item, context),
-    ]),
-  );
-}
-
 export function convertStockGroups({
   stockGroups,
 }: ConversionContext): StockGroup[] {
@@ -133,7 +109,12 @@ export function convertStockItems(
     groupName: context.stockGroups.findMaster(item.parentName)?.name,
     unit: parseUnit(item.unitText).name,
     ...inheritTaxDetails(getItemPath(item, context), today),
-    openingQuantity: getOpeningQuantity(item, context),
+    openingQuantity: convertQuantity(
+      item.openingQuantityText,
+      item,
+      () => item.location,
+      context,
+    ),
     openingValue: item.openingValue ?? 0,
   }));
 }

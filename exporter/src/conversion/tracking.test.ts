@@ -48,6 +48,15 @@ describe('an invoice with a tracking number', () => {
     ).toEqual(['in -4 -400', 'in 0 0']);
   });
 
+  it('has nothing to match in a note with no quantity', async () => {
+    expect(
+      await listStockEffects(
+        renderMovement('Delivery Note', 10, buildOutwardLine(0, 0, TRACKED)),
+        renderMovement('Sales', 11, buildOutwardLine(0, 50, TRACKED)),
+      ),
+    ).toEqual(['out 0 0', 'out 0 50']);
+  });
+
   it('matches only its tracked batch', async () => {
     const batches = [
       { TRACKINGNUMBER: 'T-1', ACTUALQTY: ' 2 Nos', AMOUNT: 200 },

@@ -1,27 +1,21 @@
-import type { InventoryLine, Paise, Quantity } from '@lekhapal/workbook';
 import Big from 'big.js';
+import type { BatchMovement } from './inventoryLines';
 
-/** The part of a line's stock effect that has one tracking number. */
-export interface TrackedMovement {
-  /** Equal for the same item, side and tracking number. */
-  key: string;
-  line: InventoryLine;
-  quantity: Quantity;
-  value: Paise;
-}
-
-/** By key, the part of each note that no invoice has billed yet, oldest last. */
-type UnbilledNotes = Map<string, TrackedMovement[]>;
+/** By tracking key, the part of each note that no invoice has billed yet, oldest last. */
+type UnbilledNotes = Map<string | undefined, BatchMovement[]>;
 
 /** `noteMovements` are in row order. */
 export function indexUnbilledNotes(
-  noteMovements: TrackedMovement[],
+  noteMovements: BatchMovement[],
 ): UnbilledNotes {
   const notesByKey: UnbilledNotes = new Map();
-  for (const note of noteMovements.toReversed()) {
-    const notes = notesByKey.get(note.key) ?? [];
+  const trackedNotes = noteMovements.filter(
+    note => note.trackingKey && note.quantity !== 0,
+  );
+  for (const note of trackedNotes.reverse()) {
+    const notes = notesByKey.get(note.trackingKey) ?? [];
     notes.push(note);
-    notesByKey.set(note.key, notes);
+    notesByKey.set(note.trackingKey, notes);
   }
   return notesByKey;
 }
@@ -31,10 +25,10 @@ export function indexUnbilledNotes(
  * oldest note first. What remains is the unmatched goods and the difference in price.
  */
 export function matchInvoice(
-  invoice: TrackedMovement,
+  invoice: BatchMovement,
   notesByKey: UnbilledNotes,
 ): void {
-  const unbilledNotes = notesByKey.get(invoice.key) ?? [];
+  const unbilledNotes = notesByKey.get(invoice.trackingKey) ?? [];
   let unmatchedQuantity = invoice.quantity;
   let note = unbilledNotes.at(-1);
   while (note && Math.sign(note.quantity) === Math.sign(unmatchedQuantity)) {

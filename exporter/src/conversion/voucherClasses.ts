@@ -5,7 +5,7 @@ import { describeVoucher } from '../records/voucher';
 import type { ConversionContext } from './context';
 
 /** How the item lines of a voucher type normally move. A return moves against its `direction`. */
-export interface GoodsFlow {
+interface GoodsFlow {
   direction: StockDirection;
   isInward: boolean;
 }

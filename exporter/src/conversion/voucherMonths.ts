@@ -4,13 +4,13 @@ import { getNumberOrder } from '../../../src/accounting/numberOrder';
 import type { Loader } from '../compressValue';
 import type { CompanyRecords, VoucherRecord } from '../records/types';
 import type { ConversionContext } from './context';
-import { addMovements, convertCountToMovements } from './physicalStock';
-import { getOpeningQuantities } from './stockMasters';
+import type { BatchMovement } from './inventoryLines';
 import {
-  indexUnbilledNotes,
-  matchInvoice,
-  type TrackedMovement,
-} from './tracking';
+  addMovements,
+  applyCounts,
+  getOpeningQuantities,
+} from './physicalStock';
+import { indexUnbilledNotes, matchInvoice } from './tracking';
 import { findVoucherClass, type VoucherClass } from './voucherClasses';
 import { convertVoucher } from './vouchers';
 
@@ -47,13 +47,13 @@ export function loadExportedVouchers(
 function listNoteMovements(
   { voucherMonths }: CompanyRecords,
   context: ConversionContext,
-): TrackedMovement[] {
+): BatchMovement[] {
   return voucherMonths.flatMap(loadMonth =>
     loadExportedVouchers(loadMonth, context)
       .filter(({ voucherClass }) => voucherClass.stockRole === 'note')
       .flatMap(
         ({ record, voucherClass }) =>
-          convertVoucher(record, voucherClass, context).trackedMovements,
+          convertVoucher(record, voucherClass, context).movements,
       ),
   );
 }
@@ -75,15 +75,13 @@ export function convertVoucherMonths(
     record: VoucherRecord,
     voucherClass: VoucherClass,
   ): Voucher[] {
-    const { voucher, trackedMovements } = convertVoucher(
+    const { voucher, movements } = convertVoucher(
       record,
       voucherClass,
       context,
     );
     if (voucherClass.type !== 'stock') {
-      trackedMovements.forEach(movement =>
-        matchInvoice(movement, unbilledNotes),
-      );
+      movements.forEach(movement => matchInvoice(movement, unbilledNotes));
     }
     if (voucher.date < records.booksFrom) {
       context.diagnostics.addWarning(
@@ -92,9 +90,10 @@ export function convertVoucherMonths(
       return [];
     }
     if (voucherClass.stockRole === 'count') {
-      convertCountToMovements(voucher, bookQuantities);
+      applyCounts(movements, bookQuantities);
+    } else {
+      addMovements(movements, bookQuantities);
     }
-    addMovements(voucher, bookQuantities);
     return [voucher];
   }
 

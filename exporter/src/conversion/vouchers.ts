@@ -1,4 +1,4 @@
-import type { Entry, InventoryLine, Voucher } from '@lekhapal/workbook';
+import type { Entry, Voucher } from '@lekhapal/workbook';
 import { formatRupees } from '../../../src/accounting/money';
 import { isInvoiceType } from '../../../src/accounting/voucherTotals';
 import type {
@@ -9,33 +9,23 @@ import type {
 } from '../records/types';
 import { describeVoucher } from '../records/voucher';
 import type { ConversionContext } from './context';
-import { convertItemLine } from './inventoryLines';
+import { type BatchMovement, convertItemLine } from './inventoryLines';
 import { getMasterId } from './masterIndex';
 import { inheritTaxDetails } from './stockMasters';
-import type { TrackedMovement } from './tracking';
 import type { VoucherClass } from './voucherClasses';
 
 type VoucherWithoutEntries = Omit<Voucher, 'entries'>;
-
-function getLargestLine(lines: InventoryLine[]): InventoryLine {
-  return lines.reduce((largest, line) =>
-    line.amount > largest.amount ? line : largest,
-  );
-}
 
 /** Only the services and taxed charges of an invoice have tax details. */
 function getEntryTaxDetails(
   entry: EntryRecord,
   ledger: LedgerRecord,
-  { type, date, inventoryLines }: VoucherWithoutEntries,
+  { type, date }: VoucherWithoutEntries,
 ): TaxDetails {
   if (entry.hasItems || !isInvoiceType(type)) {
     return {};
   }
-  const inherited =
-    ledger.isApportioned && inventoryLines.length > 0
-      ? getLargestLine(inventoryLines)
-      : inheritTaxDetails([ledger], date);
+  const inherited = inheritTaxDetails([ledger], date);
   return {
     hsn: entry.hsn ?? inherited.hsn,
     gstRate: entry.gstRate ?? inherited.gstRate,
@@ -91,7 +81,7 @@ export function convertVoucher(
   record: VoucherRecord,
   voucherClass: VoucherClass,
   context: ConversionContext,
-): { voucher: Voucher; trackedMovements: TrackedMovement[] } {
+): { voucher: Voucher; movements: BatchMovement[] } {
   const party = context.ledgers.findMaster(record.partyLedgerName);
   const convertedLines = record.itemLines.map(line =>
     convertItemLine(line, record, voucherClass, context),
@@ -114,6 +104,6 @@ export function convertVoucher(
     voucher.type === 'stock' ? [] : convertEntries(record, voucher, context);
   return {
     voucher: { ...voucher, entries },
-    trackedMovements: convertedLines.flatMap(line => line.trackedMovements),
+    movements: convertedLines.flatMap(line => line.movements),
   };
 }

@@ -42,6 +42,15 @@ describe('XML as Tally writes it', () => {
     },
   );
 
+  it('keeps a forbidden character reference as text', async () => {
+    const sale = renderSale(1, { NARRATION: 'PLACEHOLDER' }).replace(
+      'PLACEHOLDER',
+      'a&#0;',
+    );
+
+    expect((await convertVoucher(sale)).narration).toBe('a&#0;');
+  });
+
   it('accepts an undeclared UDF prefix', async () => {
     expect(
       (await convertVoucher(renderSale(1, { 'UDF:SALESMAN': ['Ravi'] })))
@@ -91,6 +100,11 @@ describe('XML as Tally writes it', () => {
         renderLedger('A', 'Cash-in-Hand', { OPENINGBALANCE: '12,50' }),
       ),
       /line 5: OPENINGBALANCE is "12,50"/,
+    ],
+    [
+      'the first chunk of a large file',
+      renderFile(renderSale('many'), ' '.repeat(300_000)),
+      /line \d+: AMOUNT is/,
     ],
     [
       'a bad date',
@@ -169,6 +183,21 @@ describe('several files', () => {
       ]);
     },
   );
+
+  it('keep only the last copy of a voucher that left a large month', async () => {
+    const sales = Array.from({ length: 150 }, (_, index) =>
+      renderSale(1, { GUID: `v-${index}` }),
+    );
+    const movedSale = renderSale(1, { GUID: 'v-0', DATE: '20260501' });
+
+    const { vouchers } = await convertFiles([
+      BASE_MASTERS_FILE,
+      renderFile(...sales),
+      renderFile(movedSale),
+    ]);
+
+    expect([vouchers.length, vouchers.at(-1).id]).toEqual([150, 'v-0']);
+  });
 
   it('keep two equal vouchers of one file that have no GUID', async () => {
     expect(

@@ -19,7 +19,7 @@ import {
 } from './companyMentions';
 import { VoucherStore } from './voucherStore';
 
-export interface XmlFilesOptions {
+interface XmlFilesOptions {
   paths: string[];
   companyName?: string;
   booksFrom: EpochDay;

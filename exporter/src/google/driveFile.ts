@@ -9,7 +9,7 @@ import { formatDate } from '../../../src/accounting/dates';
 import { computeDigest } from '../digest';
 import type { GoogleConnection } from './connection';
 
-export interface WorkbookFile {
+interface WorkbookFile {
   id: string;
   name: string;
 }

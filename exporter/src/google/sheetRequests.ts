@@ -146,7 +146,7 @@ export function hasGridSize(
   );
 }
 
-export interface RowBatch {
+interface RowBatch {
   requests: SheetRequest[];
   rowCount: number;
 }

@@ -18,7 +18,7 @@ export interface SheetGrid {
 }
 
 /** What the last completed export wrote. */
-export interface CompletedExport {
+interface CompletedExport {
   company: Company;
   exportStatus: ExportStatus;
   digestsByTitle: Map<string, string>;

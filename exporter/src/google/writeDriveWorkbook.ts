@@ -32,7 +32,7 @@ import {
   type StoredWorkbook,
 } from './storedWorkbook';
 
-export interface DriveWriteOptions {
+interface DriveWriteOptions {
   canReplace: boolean;
   reportProgress(message: string): void;
 }

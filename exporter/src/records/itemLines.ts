@@ -10,7 +10,7 @@ import {
 import { getAmount, getNumber } from '../xml/numbers';
 import { omitEmptyList } from './emptyValues';
 import { parseTaxDetails } from './tax';
-import type { ItemLineRecord, TrackedBatchRecord } from './types';
+import type { ItemLineRecord, BatchRecord } from './types';
 
 /** Each set of lists repeats the one before it. Releases before TallyPrime use the second for invoices. */
 const ITEM_LIST_TAGS = [
@@ -30,22 +30,29 @@ export function findItemElements(voucher: XmlElement): XmlElement[] {
   );
 }
 
-function parseTrackedBatches(line: XmlElement): TrackedBatchRecord[] {
+export function getBatchKey(batch: XmlElement): string | undefined {
+  const godownName = getText(batch, 'GODOWNNAME');
+  return (
+    godownName &&
+    `${godownName}\n${getText(batch, 'BATCHNAME') ?? 'Primary Batch'}`
+  );
+}
+
+function parseBatch(batch: XmlElement, figures: XmlElement): BatchRecord {
+  return {
+    batchKey: getBatchKey(batch),
+    trackingNumber: getSelection(batch, 'TRACKINGNUMBER'),
+    quantityText: getText(figures, 'ACTUALQTY'),
+    amount: getAmount(figures, 'AMOUNT') ?? 0,
+  };
+}
+
+/** A line with one batch, or none, has the figures of that batch itself. */
+function parseBatches(line: XmlElement): BatchRecord[] {
   const batches = findAll(line, 'BATCHALLOCATIONS.LIST');
-  return batches.flatMap(batch => {
-    const trackingNumber = getSelection(batch, 'TRACKINGNUMBER');
-    const figures = batches.length === 1 ? line : batch;
-    if (!trackingNumber) {
-      return [];
-    }
-    return [
-      {
-        trackingNumber,
-        quantityText: getText(figures, 'ACTUALQTY'),
-        amount: getAmount(figures, 'AMOUNT') ?? 0,
-      },
-    ];
-  });
+  return batches.length > 1
+    ? batches.map(batch => parseBatch(batch, batch))
+    : [parseBatch(batches[0] ?? line, line)];
 }
 
 function parseItemLine(
@@ -70,7 +77,7 @@ function parseItemLine(
     description: getLines(line, 'BASICUSERDESCRIPTION'),
     ...parseTaxDetails(line),
     ledgerName: getText(ledgerEntry, 'LEDGERNAME'),
-    trackedBatches: omitEmptyList(parseTrackedBatches(line)),
+    batches: parseBatches(line),
   };
   return [record];
 }

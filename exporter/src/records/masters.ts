@@ -10,6 +10,8 @@ import {
 } from '../xml/element';
 import { getAmount } from '../xml/numbers';
 import type { ElementHandlers } from '../xml/readElements';
+import { omitEmptyList } from './emptyValues';
+import { getBatchKey } from './itemLines';
 import { parseLedgerDetails } from './ledgerDetails';
 import { parseTaxHistory } from './tax';
 import type {
@@ -67,6 +69,12 @@ function parseStockItem(element: XmlElement): StockItemRecord {
     unitText: getSelection(element, 'BASEUNITS'),
     openingQuantityText: getText(element, 'OPENINGBALANCE'),
     openingValue: getAmount(element, 'OPENINGVALUE'),
+    openingBatches: omitEmptyList(
+      findAll(element, 'BATCHALLOCATIONS.LIST').map(batch => ({
+        batchKey: getBatchKey(batch),
+        quantityText: getText(batch, 'OPENINGBALANCE'),
+      })),
+    ),
     costingMethod: getText(element, 'COSTINGMETHOD'),
   };
 }

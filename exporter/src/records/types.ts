@@ -72,8 +72,6 @@ export interface LedgerRecord extends MasterRecord, TaxHistory {
   pan?: string;
   creditDays?: number;
   dutyHead?: TaxType;
-  /** A charge or discount that Tally adds to the items' taxable value. It has no GST rate of its own. */
-  isApportioned?: boolean;
   bankDetails?: BankDetails;
   openingBills?: {
     billRef: string;
@@ -90,6 +88,7 @@ export interface StockItemRecord extends StockGroupRecord {
   unitText?: string;
   openingQuantityText?: string;
   openingValue?: Paise;
+  openingBatches?: Pick<BatchRecord, 'batchKey' | 'quantityText'>[];
   costingMethod?: string;
 }
 
@@ -113,9 +112,11 @@ export interface EntryRecord {
   gstRate?: number;
 }
 
-/** The part of an item line that has a tracking number. */
-export interface TrackedBatchRecord {
-  trackingNumber: string;
+/** The part of an item line that is in one godown and batch. */
+export interface BatchRecord {
+  /** Identifies the godown and batch. Absent if the XML names no godown. */
+  batchKey?: string;
+  trackingNumber?: string;
   quantityText?: string;
   amount: Paise;
 }
@@ -131,7 +132,8 @@ export interface ItemLineRecord extends TaxDetails {
   description?: string;
   /** The sales or purchase ledger that the line posts to. */
   ledgerName?: string;
-  trackedBatches?: TrackedBatchRecord[];
+  /** At least one. */
+  batches: BatchRecord[];
 }
 
 export interface VoucherRecord {

@@ -7,7 +7,7 @@ import type { CompanyRecord } from '../records/types';
 /** Increase this when parsing changes, so that records parsed by an earlier release are requested again. */
 const CACHE_VERSION = 1;
 
-export interface CacheEntryDefinition<Value> {
+interface CacheEntryDefinition<Value> {
   name: string;
   /** Returns everything that `value` was derived from. The entry is valid while this stays equal. */
   getInputs(value: Value): unknown;

@@ -14,7 +14,7 @@ import { verifyDeletions } from './verifyDeletions';
 
 const MAX_ATTEMPT_COUNT = 5;
 
-export interface ReadCompanyOptions extends Pick<
+interface ReadCompanyOptions extends Pick<
   CompanySession,
   'connection' | 'today' | 'reportProgress'
 > {

@@ -1,12 +1,12 @@
 /* eslint-disable no-control-regex -- Tally writes control characters. */
-import type { Readable } from 'node:stream';
+import { type Readable, Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { DecodeStream } from 'encoding-sniffer';
 import { SaxesParser } from 'saxes';
 import { ExportError } from '../exportError';
 import type { XmlElement } from './element';
 
-export interface XmlSource {
+interface XmlSource {
   /** Locates errors: a file path, or a description of a request. */
   name: string;
   stream: Readable;
@@ -91,6 +91,10 @@ function createParser(
     }
   });
   parser.on('error', error => {
+    // saxes keeps a reference that no XML version allows, such as `&#0;`, as text.
+    if (error.message.startsWith('malformed character entity')) {
+      return;
+    }
     throw new XmlSyntaxError(
       'invalidData',
       `${sourceName}, line ${parser.line}: this is not complete, valid XML (${error.message.slice(0, 100)}). Export it again from Tally in XML format.`,
@@ -105,14 +109,21 @@ export async function readElements(
   handlers: ElementHandlers,
 ): Promise<void> {
   const parser = createParser(source.name, handlers);
+  const parserStream = new Writable({
+    decodeStrings: false,
+    write(chunk: string, _encoding, callback): void {
+      try {
+        parser.write(sanitizeChunk(chunk));
+      } catch (error) {
+        return callback(error as Error);
+      }
+      callback();
+    },
+  });
   await pipeline(
     source.stream,
     new DecodeStream({ defaultEncoding: source.defaultEncoding }),
-    async (chunks: AsyncIterable<string>) => {
-      for await (const chunk of chunks) {
-        parser.write(sanitizeChunk(chunk));
-      }
-    },
+    parserStream,
   );
   parser.close();
 }
