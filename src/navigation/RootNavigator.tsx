@@ -1,14 +1,24 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { CompanyProvider } from '../components/common/CompanyProvider';
 import { LoadingState } from '../components/common/LoadingState';
 import { useSessionLifecycle } from '../hooks/auth/useSessionLifecycle';
+import { useBotLifecycle } from '../hooks/bot/useBotLifecycle';
+import { useQueueNotificationPress } from '../hooks/shareQueue/useQueueNotificationPress';
 import { useAutomaticSync } from '../hooks/sync/useAutomaticSync';
+import { useSyncNotificationPress } from '../hooks/sync/useSyncNotificationPress';
 import { useAppSelector } from '../hooks/useStore';
 import { SCREENS } from './screens';
 import { ScreenStack } from './ScreenStack';
 
 /** Runs while a company is open, whichever screen is visible. */
 function CompanyEffects(): null {
+  useSyncNotificationPress();
+  useQueueNotificationPress();
+  return null;
+}
+
+/** Outside `CompanyProvider`, which shows only an error until a lost books file is imported again. */
+function AutomaticSync(): null {
   useAutomaticSync();
   return null;
 }
@@ -16,6 +26,7 @@ function CompanyEffects(): null {
 /** Each `key` starts a new stack, so no screen outlives its account or company. */
 export function RootNavigator(): ReactElement {
   useSessionLifecycle();
+  useBotLifecycle();
   const { isRestoring, accountId } = useAppSelector(state => state.session);
   const activeCompany = useAppSelector(state => state.company.activeCompany);
 
@@ -41,10 +52,13 @@ export function RootNavigator(): ReactElement {
     );
   }
   return (
-    <CompanyProvider key={`${accountId}/${activeCompany.workbookId}`}>
-      <ScreenStack screens={SCREENS} initialRoutes={[{ name: 'Home' }]}>
-        <CompanyEffects />
-      </ScreenStack>
-    </CompanyProvider>
+    <Fragment key={`${accountId}/${activeCompany.workbookId}`}>
+      <AutomaticSync />
+      <CompanyProvider>
+        <ScreenStack screens={SCREENS} initialRoutes={[{ name: 'Home' }]}>
+          <CompanyEffects />
+        </ScreenStack>
+      </CompanyProvider>
+    </Fragment>
   );
 }

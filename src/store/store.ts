@@ -7,11 +7,13 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { AppRuntime } from '../services/runtime';
+import { botSlice } from './slices/botSlice';
 import { companySlice } from './slices/companySlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { syncSlice } from './slices/syncSlice';
 
 const rootReducer = combineReducers({
+  bot: botSlice.reducer,
   company: companySlice.reducer,
   session: sessionSlice.reducer,
   sync: syncSlice.reducer,

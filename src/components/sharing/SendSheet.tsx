@@ -4,7 +4,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSharingAction } from '../../hooks/sharing/useSharingAction';
 import { useAccount } from '../../hooks/useAccount';
-import { formatMobileNumber } from '../../services/contacts/mobileNumberFormat';
 import type { PreparedDocument } from '../../services/documents/preparedDocument';
 import {
   sendDocument,
@@ -15,10 +14,9 @@ import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
-import { Chip } from '../common/Chip';
-import { ChipRow } from '../common/ChipRow';
 import { DemoContactSheet } from '../contacts/DemoContactSheet';
 import { MessagePreview } from '../contacts/MessagePreview';
+import { NumberChips } from './NumberChips';
 
 interface SendSheetProps {
   name: string;
@@ -74,16 +72,11 @@ export function SendSheet({
   }
   return (
     <BottomSheet title={t('send.title', { name })} onClose={onClose}>
-      <ChipRow>
-        {mobileNumbers.map(number => (
-          <Chip
-            key={number}
-            label={formatMobileNumber(number)}
-            isSelected={number === mobileNumber}
-            onPress={() => setMobileNumber(number)}
-          />
-        ))}
-      </ChipRow>
+      <NumberChips
+        mobileNumbers={mobileNumbers}
+        value={mobileNumber}
+        onChange={setMobileNumber}
+      />
       <MessagePreview message={document.message} fileName={document.fileName} />
       <AppText variant="caption" color="secondaryText">
         {t('send.hint')}

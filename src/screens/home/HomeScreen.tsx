@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TrialChip } from '../../components/auth/TrialChip';
+import { AccessBanner } from '../../components/bot/AccessBanner';
+import { BotStateCard } from '../../components/bot/BotStateCard';
 import { IconButton } from '../../components/common/IconButton';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
@@ -17,6 +19,7 @@ import { SearchLink } from '../../components/home/SearchLink';
 import { TrendCard } from '../../components/home/TrendCard';
 import { SyncBanners } from '../../components/sync/SyncBanners';
 import { SyncChip } from '../../components/sync/SyncChip';
+import { useBotOverview } from '../../hooks/bot/useBotOverview';
 import { useAccount } from '../../hooks/useAccount';
 import { useCompanyQuery } from '../../hooks/useQueries';
 import type { ScreenProps } from '../../navigation/routes';
@@ -27,6 +30,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation('home');
   const { isDemo } = useAccount();
   const query = useCompanyQuery(['homeFigures'], getHomeFigures);
+  const { data: bot } = useBotOverview();
   return (
     <Screen
       title={<CompanySwitcher />}
@@ -48,6 +52,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         </View>
         {isDemo && <DemoBanner />}
         <SyncBanners />
+        {bot?.state === 'accessMissing' && <AccessBanner />}
         <SearchLink />
         <QueryView query={query}>
           {figures => (
@@ -56,6 +61,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
               <ReportTiles />
               <TrendCard months={figures.trend} />
               <OverdueParties parties={figures.overdueParties} />
+              {bot && <BotStateCard {...bot} />}
             </>
           )}
         </QueryView>

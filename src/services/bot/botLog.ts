@@ -55,6 +55,11 @@ type MessageColumns = Omit<
   'entryId' | 'companyId' | 'ledgerId' | 'ledgerName' | 'result' | 'reason'
 >;
 
+/** Prefers the ledger's name, because the sender can choose the chat's. */
+export function getSenderLabel({ ledgerName, senderName }: BotLogRow): string {
+  return ledgerName ?? senderName;
+}
+
 async function insertAnswer(
   writer: SqlWriter,
   columns: MessageColumns,

@@ -68,3 +68,13 @@ export async function matchChat(
     }),
   );
 }
+
+export function isMatchedByName(
+  matches: ChatMatch[],
+  chatTitle: string = '',
+): boolean {
+  return matches.some(
+    ({ party }) =>
+      party !== null && getTitleKey(party.name) === getTitleKey(chatTitle),
+  );
+}
