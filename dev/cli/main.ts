@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { createBalanceSheetCommand } from './commands/balanceSheet';
+import { createBotCommand } from './commands/bot';
 import { createLedgerCommand } from './commands/ledger';
 import { createOutstandingCommand } from './commands/outstanding';
 import { createPrintCommand } from './commands/print';
@@ -18,6 +19,7 @@ new Command('npm run -s cli --')
   .addCommand(createOutstandingCommand())
   .addCommand(createStockSummaryCommand())
   .addCommand(createPrintCommand())
+  .addCommand(createBotCommand())
   .parseAsync()
   .catch((error: Error) => {
     console.error(error.message);
