@@ -4,16 +4,28 @@ import { createDemoWorkbook } from '../../src/demo/createDemoWorkbook';
 import type { AppDependencies } from '../../src/platform/dependencies';
 import type { Messaging } from '../../src/platform/messaging';
 import type { Notifications } from '../../src/platform/notifications';
-import { createFakeBackgroundTasks } from '../../test/fakes/backgroundTasks';
-import { createFakeBotDependencies } from '../../test/fakes/botDependencies';
+import {
+  createFakeBackgroundTasks,
+  type FakeBackgroundTasks,
+} from '../../test/fakes/backgroundTasks';
+import {
+  createFakeBotDependencies,
+  type FakeBotDependencies,
+} from '../../test/fakes/botDependencies';
 import { createFakeNotifications } from '../../test/fakes/notifications';
 import { createDevServices } from '../signIn/devServices';
 import { browserDocumentOutput } from './browserDocumentOutput';
 import { browserSqlite } from './browserSqlite';
 import { browserKeyValueStorage, browserSecretStorage } from './browserStorage';
 import { browserViews } from './browserViews';
+import { closeBubbleScreen } from './bubbleWindow';
 import { logDeviceEvent } from './DeviceLog';
 import { WORKBOOK_PATH } from './previewPaths';
+
+export type BrowserDependencies = AppDependencies &
+  FakeBotDependencies & { backgroundTasks: FakeBackgroundTasks };
+
+const PERMISSIONS_KEY = 'permissions';
 
 const loggingMessaging: Messaging = {
   getInstalledApps: async () => ['whatsapp'],
@@ -38,11 +50,26 @@ function createLoggingNotifications(): Notifications {
   };
 }
 
-export function createBrowserDependencies(): AppDependencies {
+/** Keeps the granted permissions over a page reload, as a phone does over a restart. */
+function createBrowserBotDependencies(): FakeBotDependencies {
+  const fakes = createFakeBotDependencies();
+  const { status } = fakes.permissions;
+  Object.assign(
+    status,
+    JSON.parse(localStorage.getItem(PERMISSIONS_KEY) ?? '{}'),
+  );
+  window.addEventListener('pagehide', () =>
+    localStorage.setItem(PERMISSIONS_KEY, JSON.stringify(status)),
+  );
+  fakes.bubble.closeScreen = closeBubbleScreen;
+  return fakes;
+}
+
+export function createBrowserDependencies(): BrowserDependencies {
   return {
     ...browserDocumentOutput,
     ...createDevServices(browserKeyValueStorage),
-    ...createFakeBotDependencies(),
+    ...createBrowserBotDependencies(),
     sqlite: browserSqlite,
     keyValueStorage: browserKeyValueStorage,
     secretStorage: browserSecretStorage,

@@ -8,9 +8,9 @@ import {
   getSession,
   saveSession,
 } from '../../src/services/session/storedSession';
-import { createFakeBackgroundTasks } from '../../test/fakes/backgroundTasks';
 import { AccountChooserHost } from '../signIn/AccountChooserHost';
 import { createBrowserDependencies } from './browserDependencies';
+import { ChatPane } from './chat/ChatPane';
 import { DeviceLog } from './DeviceLog';
 import { SyncControls } from './SyncControls';
 
@@ -25,12 +25,9 @@ async function reimportOpenDemo(runtime: AppRuntime): Promise<void> {
 }
 
 async function startApp(): Promise<void> {
-  const backgroundTasks = createFakeBackgroundTasks();
-  const { runtime } = registerApp({
-    ...createBrowserDependencies(),
-    backgroundTasks,
-  });
-  await reimportOpenDemo(runtime);
+  const dependencies = createBrowserDependencies();
+  const app = registerApp(dependencies);
+  await reimportOpenDemo(app.runtime);
 
   AppRegistry.setWrapperComponentProvider(() => AccountChooserHost);
   AppRegistry.runApplication(MAIN_COMPONENT_NAME, {
@@ -38,7 +35,10 @@ async function startApp(): Promise<void> {
   });
   createRoot(document.getElementById('tools')!).render(
     <>
-      <SyncControls runBackgroundSync={backgroundTasks.runSyncTask} />
+      <ChatPane app={app} dependencies={dependencies} />
+      <SyncControls
+        runBackgroundSync={dependencies.backgroundTasks.runSyncTask}
+      />
       <DeviceLog />
     </>,
   );

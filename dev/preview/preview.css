@@ -67,3 +67,66 @@ body,
   font: inherit;
   cursor: pointer;
 }
+
+#bubble {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  overflow: clip;
+}
+
+.chat form {
+  display: flex;
+  gap: 6px;
+}
+.chat select,
+.chat input {
+  width: 100%;
+  min-width: 0;
+  margin-bottom: 6px;
+  padding: 6px 10px;
+  border: 1px solid #cbd5e1;
+  border-radius: 8px;
+  background: white;
+  color: inherit;
+  font: inherit;
+}
+#tools .chat form button {
+  flex: none;
+  margin-right: 0;
+  border: none;
+  background: #008069;
+  color: white;
+}
+/* The reversed direction keeps the newest line in view. */
+.chat-history {
+  display: flex;
+  flex-direction: column-reverse;
+  height: 320px;
+  margin-bottom: 6px;
+  padding: 0 8px;
+  overflow-y: auto;
+  border-radius: 8px;
+  background: #efeae2;
+}
+#tools .chat-history :is(.message, .reply, .note) {
+  display: block;
+  box-sizing: border-box;
+  width: fit-content;
+  max-width: 90%;
+  margin: 6px 0;
+  padding: 6px 10px;
+  border: none;
+  border-radius: 8px;
+  background: white;
+  font-size: 13px;
+  text-align: left;
+}
+#tools .chat-history .message {
+  margin-left: auto;
+  background: #d9fdd3;
+}
+#tools .chat-history .note {
+  margin-inline: auto;
+  background: #fff5c4;
+}
