@@ -25,11 +25,8 @@ const SERVER_VARIABLES = {
   GOOGLE_CLIENT_ID: { type: 'string', pattern: '^\\S+$' },
   HOST: { ...REQUIRED_TEXT, default: '0.0.0.0' },
   PORT: { type: 'integer', minimum: 0, maximum: 65_535, default: 8080 },
-  // The server speaks plain HTTP, so it always runs behind a TLS proxy on a private network.
-  TRUSTED_PROXIES: {
-    type: 'string',
-    default: 'loopback,linklocal,uniquelocal',
-  },
+  // Behind NAT or a TCP load balancer every client has a private address, so none is trusted by default.
+  TRUSTED_PROXIES: { type: 'string', default: 'loopback' },
   RATE_LIMIT_PER_MINUTE: { type: 'integer', minimum: 1, default: 120 },
   LOG_LEVEL: { enum: ['silent', 'error', 'warn', 'info'], default: 'info' },
 };
