@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 
-export interface InvalidStatement {
+interface InvalidStatement {
   sql: string;
   message: string;
 }

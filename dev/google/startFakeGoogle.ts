@@ -25,7 +25,7 @@ interface FakeGoogleOptions {
   configureApp?(app: FastifyInstance, state: GoogleState): Promise<void>;
 }
 
-export interface FakeGoogle extends Interception {
+interface FakeGoogle extends Interception {
   /** The origin of OAuth, Drive and Sheets. */
   url: string;
   issuer: TokenIssuer;

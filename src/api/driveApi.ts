@@ -16,7 +16,7 @@ export interface DriveFile {
   trashed: boolean;
 }
 
-export interface DriveApi {
+interface DriveApi {
   /** Returns every company workbook that the user can read, except those in the trash. */
   listWorkbookFiles(): Promise<DriveFile[]>;
   getFile(fileId: string): Promise<DriveFile>;

@@ -16,7 +16,7 @@ export interface SheetRange {
   rows?: { first: number; last: number };
 }
 
-export interface SheetsApi {
+interface SheetsApi {
   getSheetGrids(spreadsheetId: string): Promise<SheetGrid[]>;
   /**
    * Reads one or more `ranges` in one request and returns their rows in the same order. Trailing

@@ -33,7 +33,7 @@ export type JournalLedger = Partial<Omit<Ledger, 'id' | 'groupId'>> & {
   mobile?: string;
 };
 
-export type JournalItem = Partial<Omit<StockItem, 'id' | 'groupName'>> & {
+type JournalItem = Partial<Omit<StockItem, 'id' | 'groupName'>> & {
   group?: string;
 };
 

@@ -4,7 +4,7 @@ import type { Clock } from '../../src/platform/device';
 import { TEST_USER } from './signIn';
 
 /** A licence server with one user. Tests assign its fields. */
-export interface FakeAuthApi extends AuthApi {
+interface FakeAuthApi extends AuthApi {
   /** A timestamp. The first session sets it if it is null. */
   trialStart: number | null;
   paidUntil: number | null;

@@ -2,7 +2,7 @@ import type { Clock } from '../../src/platform/device';
 
 export const DEFAULT_TODAY = '2026-09-15';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   advanceTime(milliseconds: number): void;
 }
 

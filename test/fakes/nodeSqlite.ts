@@ -52,7 +52,7 @@ function createConnection(
   };
 }
 
-export interface MemorySqliteDriver extends SqliteDriver {
+interface MemorySqliteDriver extends SqliteDriver {
   getFileNames(): string[];
 }
 

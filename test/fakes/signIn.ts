@@ -10,7 +10,7 @@ export const TEST_USER: GoogleUser = {
   name: 'Test Owner',
 };
 
-export interface FakeSignIn extends SignInProvider {
+interface FakeSignIn extends SignInProvider {
   /** The account that the next sign-in chooses. Null cancels it. */
   user: GoogleUser | null;
   grantedScopes: string[];

@@ -16,7 +16,7 @@ export interface LicenceStatus {
   remainingDayCount: number;
 }
 
-/** The current time is no earlier than `licence.serverTime`, so setting the device clock back gains nothing. */
+/** The current time is no earlier than `licence.serverTime`, whatever `deviceTimestamp` is. */
 export function computeLicenceStatus(
   licence: Licence,
   deviceTimestamp: number,
