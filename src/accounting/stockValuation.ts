@@ -1,11 +1,6 @@
 import type { Company, EpochDay, Paise, Quantity } from '@lekhapal/workbook';
+import { MIN_DATE } from './dateLimits';
 import { getFinancialYear, type Period } from './periods';
-
-/** Precedes every date that a workbook can hold. */
-export const MIN_DATE: EpochDay = -10_000_000;
-
-/** Follows every date that a workbook can hold. */
-export const MAX_DATE: EpochDay = 10_000_000;
 
 /** The state of an item at the end of a day. The inward totals start at its first voucher. */
 export interface ItemPosition {

@@ -41,9 +41,40 @@ export function joinValues(values: readonly string[]): SqlFragment {
   return { text: buildPlaceholders(values.length), parameters: [...values] };
 }
 
+/** Joins `conditions` with AND, leaving out each `false`. A condition with OR needs its own parentheses. */
+export function joinConditions(
+  conditions: (SqlFragment | false)[],
+): SqlFragment {
+  const fragments = conditions.filter(condition => condition !== false);
+  return fragments.length === 0
+    ? sql`1`
+    : fragments.reduce((joined, condition) => sql`${joined} AND ${condition}`);
+}
+
 export function selectRows<Row>(
   reader: SqlReader,
   statement: SqlFragment,
 ): Promise<Row[]> {
   return reader.query<Row>(statement.text, statement.parameters);
+}
+
+export async function selectFirstRow<Row>(
+  reader: SqlReader,
+  statement: SqlFragment,
+): Promise<Row | null> {
+  const [row] = await selectRows<Row>(reader, statement);
+  return row ?? null;
+}
+
+/** `source` is the text after FROM. The sum of no rows is 0. */
+export async function selectSum(
+  reader: SqlReader,
+  expression: SqlFragment,
+  source: SqlFragment,
+): Promise<number> {
+  const [{ total }] = await selectRows<{ total: number }>(
+    reader,
+    sql`SELECT coalesce(sum(${expression}), 0) AS total FROM ${source}`,
+  );
+  return total;
 }

@@ -1,4 +1,4 @@
-import { sql, type SqlFragment } from './sqlFragment';
+import { joinConditions, sql, type SqlFragment } from './sqlFragment';
 
 /** Keeps a pasted paragraph within the limit of 999 parameters. Later words are ignored. */
 const MAX_WORD_COUNT = 20;
@@ -9,12 +9,11 @@ export function buildEveryWordCondition(
   buildWordCondition: (word: string) => SqlFragment,
 ): SqlFragment {
   const words: string[] = searchText.match(/\S+/g) ?? [];
-  return words
-    .slice(0, MAX_WORD_COUNT)
-    .reduce(
-      (condition, word) => sql`${condition} AND (${buildWordCondition(word)})`,
-      sql`1`,
-    );
+  return joinConditions(
+    words
+      .slice(0, MAX_WORD_COUNT)
+      .map(word => sql`(${buildWordCondition(word)})`),
+  );
 }
 
 /** True if `expression` contains every word of `searchText`, ignoring the case of Latin letters. */

@@ -2,7 +2,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PartyGroup } from '../../database/books/partyQueries';
+import type { PartyGroup } from '../../database/books/groupQueries';
 import type { OutstandingOptions } from '../../hooks/outstanding/useOutstandingReport';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { OUTSTANDING_SORT_KEYS } from '../../services/outstanding/outstandingReport';

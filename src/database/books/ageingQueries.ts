@@ -8,6 +8,7 @@ import {
 import type { SqlReader } from '../../platform/sqlite';
 import {
   createRawSql,
+  joinConditions,
   selectRows,
   sql,
   type SqlFragment,
@@ -44,12 +45,12 @@ function buildSlabColumns(
 ): SqlFragment {
   return slabs.reduce(
     (columns, { minAge, maxAge }, index) => {
-      const isOldEnough =
-        index === 0 ? sql`1` : sql`date <= ${asOfDate - minAge}`;
-      const isNewEnough =
-        maxAge === null ? sql`1` : sql`date >= ${asOfDate - maxAge}`;
+      const isInSlab = joinConditions([
+        index > 0 && sql`date <= ${asOfDate - minAge}`,
+        maxAge !== null && sql`date >= ${asOfDate - maxAge}`,
+      ]);
       return sql`${columns},
-      sum(CASE WHEN ${isOldEnough} AND ${isNewEnough} THEN amount ELSE 0 END)
+      sum(CASE WHEN ${isInSlab} THEN amount ELSE 0 END)
         AS ${createRawSql(`slab${index}`)}`;
     },
     sql``,
@@ -72,6 +73,11 @@ export async function selectStoredAgeing(
     largestPartyCount === undefined
       ? sql``
       : sql`ORDER BY abs(totalAmount) DESC, ledger_id LIMIT ${largestPartyCount}`;
+  const matchesFilter = joinConditions([
+    buildPartyCondition(filter, 'stored'),
+    filter.side === 'receivable' ? sql`amount > 0` : sql`amount < 0`,
+    filter.overdueOnly === true && isOverdue,
+  ]);
   const rows = await selectRows<AgeingRow>(
     reader,
     sql`SELECT ${LEDGER_IDENTITY_COLUMNS}, sum(amount) AS totalAmount,
@@ -80,9 +86,7 @@ export async function selectStoredAgeing(
         count(reference) < count(*) AS hasOpeningBalance
         ${buildSlabColumns(asOfDate, slabs)}
       FROM ledgers CROSS JOIN open_bills USING (ledger_key)
-      WHERE ${buildPartyCondition(filter, 'stored')}
-        AND ${filter.side === 'receivable' ? sql`amount > 0` : sql`amount < 0`}
-        AND ${filter.overdueOnly ? isOverdue : sql`1`}
+      WHERE ${matchesFilter}
       GROUP BY ledgers.ledger_key ${limit}`,
   );
   const slabColumns = slabs.map((_, index) => `slab${index}` as const);

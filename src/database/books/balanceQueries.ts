@@ -1,4 +1,4 @@
-import type { EpochDay, GroupNature, Paise } from '@lekhapal/workbook';
+import type { EpochDay, Paise } from '@lekhapal/workbook';
 import type { LedgerRole } from '../../accounting/ledgerRoles';
 import type { Period } from '../../accounting/periods';
 import type { RevenueClose } from '../../accounting/revenueClose';
@@ -6,12 +6,15 @@ import type { SqlReader } from '../../platform/sqlite';
 import { buildKeyCondition, type KeySelection } from '../keyFilter';
 import {
   createRawSql,
+  joinConditions,
   joinValues,
   selectRows,
+  selectSum,
   sql,
   type SqlFragment,
 } from '../sqlFragment';
 import { buildContainsCondition } from '../textSearch';
+import { buildLedgerTotal, DEBIT_TOTAL, NET_TOTAL } from './ledgerTotals';
 
 export interface BalanceQuery {
   period: Period;
@@ -48,35 +51,22 @@ export interface BalanceAmounts extends Movement {
   closingCredit: Paise;
 }
 
-export interface LedgerGroup {
-  groupKey: number;
-  groupId: string;
-  name: string;
-  parentKey: number | null;
-  nature: GroupNature;
-  reservedName: string;
-  affectsGrossProfit: 0 | 1;
-}
-
-export interface StockLedgerValue {
+interface StockLedgerValue {
   ledgerId: string;
   name: string;
   value: Paise;
 }
 
 const IS_REVENUE = sql`ledger.nature IN ('income', 'expense')`;
-const NET_TOTAL = sql`debit_total - credit_total`;
-
-function buildCumulativeTotal(total: SqlFragment, date: EpochDay): SqlFragment {
-  return sql`coalesce((
-    SELECT ${total} FROM ledger_cumulative_totals
-    WHERE ledger_key = ledger.ledger_key AND date <= ${date} ORDER BY date DESC LIMIT 1
-  ), 0)`;
-}
+const LEDGER_KEY = sql`ledger.ledger_key`;
 
 /** The part of an income or expense ledger that `close` moves to Profit & Loss A/c. */
 function buildClosedAmount(close: RevenueClose): SqlFragment {
-  const earlierEntries = buildCumulativeTotal(NET_TOTAL, close.startDate - 1);
+  const earlierEntries = buildLedgerTotal(
+    NET_TOTAL,
+    LEDGER_KEY,
+    close.startDate - 1,
+  );
   return close.keepsOpeningBalances
     ? earlierEntries
     : sql`(ledger.opening_balance + ${earlierEntries})`;
@@ -84,7 +74,7 @@ function buildClosedAmount(close: RevenueClose): SqlFragment {
 
 /** A Stock-in-Hand ledger counts only its entries here, because its balance is a stock value. */
 function buildBalance(date: EpochDay, close: RevenueClose): SqlFragment {
-  return sql`${buildCumulativeTotal(NET_TOTAL, date)} + CASE
+  return sql`${buildLedgerTotal(NET_TOTAL, LEDGER_KEY, date)} + CASE
     WHEN ledger.role = 'stock' THEN 0
     WHEN ${IS_REVENUE} THEN ledger.opening_balance - ${buildClosedAmount(close)}
     ELSE ledger.opening_balance
@@ -92,11 +82,15 @@ function buildBalance(date: EpochDay, close: RevenueClose): SqlFragment {
 }
 
 function buildLedgerCondition(filter: LedgerFilter): SqlFragment {
-  const { ledgerId, roles, groupKeys = 'all', searchText = '' } = filter;
-  return sql`${ledgerId === undefined ? sql`1` : sql`ledger.ledger_id = ${ledgerId}`}
-    AND ${roles === undefined ? sql`1` : sql`ledger.role IN (${joinValues(roles)})`}
-    AND ${createRawSql(buildKeyCondition('ledger.group_key', groupKeys))}
-    AND ${buildContainsCondition(sql`ledger.name`, searchText)}`;
+  const { ledgerId, roles, groupKeys, searchText } = filter;
+  return joinConditions([
+    ledgerId !== undefined && sql`ledger.ledger_id = ${ledgerId}`,
+    roles !== undefined && sql`ledger.role IN (${joinValues(roles)})`,
+    groupKeys !== undefined &&
+      createRawSql(buildKeyCondition('ledger.group_key', groupKeys)),
+    searchText !== undefined &&
+      buildContainsCondition(sql`ledger.name`, searchText),
+  ]);
 }
 
 /** LIMIT and OFFSET stop SQLite from flattening the subquery, which would repeat each index seek. */
@@ -106,8 +100,8 @@ function buildBalanceSubquery(
 ): SqlFragment {
   const movementColumns = hasMovement
     ? sql`${buildBalance(period.from - 1, close)} AS opening,
-      ${buildCumulativeTotal(sql`debit_total`, period.to)}
-        - ${buildCumulativeTotal(sql`debit_total`, period.from - 1)} AS debit`
+      ${buildLedgerTotal(DEBIT_TOTAL, LEDGER_KEY, period.to)}
+        - ${buildLedgerTotal(DEBIT_TOTAL, LEDGER_KEY, period.from - 1)} AS debit`
     : sql`NULL AS opening, NULL AS debit`;
   return sql`(
     SELECT ledger_id, name, role, group_key, ${movementColumns},
@@ -150,26 +144,6 @@ export function selectGroupAmounts(
     FROM ${buildBalanceSubquery(query, { groupKeys })}
     GROUP BY group_key`,
   );
-}
-
-export function selectLedgerGroups(reader: SqlReader): Promise<LedgerGroup[]> {
-  return reader.query(
-    `SELECT group_key AS groupKey, group_id AS groupId, name, parent_key AS parentKey, nature,
-      reserved_name AS reservedName, affects_gross_profit AS affectsGrossProfit
-    FROM ledger_groups ORDER BY name COLLATE NOCASE, group_id`,
-  );
-}
-
-async function selectSum(
-  reader: SqlReader,
-  amount: SqlFragment,
-  source: SqlFragment,
-): Promise<Paise> {
-  const [{ total }] = await selectRows<{ total: Paise }>(
-    reader,
-    sql`SELECT coalesce(sum(${amount}), 0) AS total FROM ${source}`,
-  );
-  return total;
 }
 
 /** Returns the total that `close` moves from income and expense ledgers to Profit & Loss A/c. */

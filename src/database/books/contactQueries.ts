@@ -1,16 +1,15 @@
 import type { SqlReader } from '../../platform/sqlite';
-import { selectRows, sql } from '../sqlFragment';
+import { selectFirstRow, sql } from '../sqlFragment';
 import { LEDGER_IDENTITY_COLUMNS, type LedgerIdentity } from './partyQueries';
 
-export async function selectLedgerIdentity(
+export function selectLedgerIdentity(
   reader: SqlReader,
   ledgerId: string,
 ): Promise<LedgerIdentity | null> {
-  const [ledger] = await selectRows<LedgerIdentity>(
+  return selectFirstRow(
     reader,
     sql`SELECT ${LEDGER_IDENTITY_COLUMNS} FROM ledgers WHERE ledger_id = ${ledgerId}`,
   );
-  return ledger ?? null;
 }
 
 /** Returns the ids of the ledgers whose workbook numbers contain the text `mobileNumber`. */

@@ -1,4 +1,5 @@
 import type { Company, EpochDay, Paise, Quantity } from '@lekhapal/workbook';
+import { MAX_DATE, MIN_DATE } from '../../accounting/dateLimits';
 import type { Period } from '../../accounting/periods';
 import {
   type CostOffset,
@@ -6,8 +7,6 @@ import {
   getCostOffset,
   getValuationPeriod,
   type ItemPosition,
-  MAX_DATE,
-  MIN_DATE,
 } from '../../accounting/stockValuation';
 import type { SqlReader, SqlWriter } from '../../platform/sqlite';
 import { insertRows, type SqlRow, type TableColumns } from '../insertRows';

@@ -5,6 +5,7 @@ import {
 } from '../../accounting/ledgerRoles';
 import { isInvoiceType } from '../../accounting/voucherTotals';
 import { joinValues, sql, type SqlFragment } from '../sqlFragment';
+import { buildLedgerTotal, NET_TOTAL } from './ledgerTotals';
 import type { LineSource } from './voucherRowQueries';
 
 /** Who reads a statement. A party must not learn the name of another party, a lender or a partner. */
@@ -61,10 +62,8 @@ export function createLedgerLineSource(
     amount: sql`line.amount`,
     sumColumns: sql`sum(line.amount) AS amount`,
     resultColumns: sql`page.amount AS amount, ${buildParticulars(ledgerKey, role, audience)} AS particulars`,
-    buildTotalBefore: date => sql`coalesce((
-      SELECT debit_total - credit_total FROM ledger_cumulative_totals
-      WHERE ledger_key = ${ledgerKey} AND date < ${date} ORDER BY date DESC LIMIT 1
-    ), 0)`,
+    buildTotalBefore: date =>
+      buildLedgerTotal(NET_TOTAL, ledgerKey, sql`${date} - 1`),
   };
 }
 

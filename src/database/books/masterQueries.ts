@@ -1,6 +1,11 @@
 import type { Paise, Quantity } from '@lekhapal/workbook';
 import type { SqlReader } from '../../platform/sqlite';
-import { selectRows, sql } from '../sqlFragment';
+import {
+  joinConditions,
+  selectFirstRow,
+  selectRows,
+  sql,
+} from '../sqlFragment';
 import { buildContainsCondition } from '../textSearch';
 import {
   IS_PARTY,
@@ -58,25 +63,26 @@ export function selectLedgerMasters(
 ): Promise<LedgerMasterRow[]> {
   const searchedText = sql`
     ledgers.name || ' ' || coalesce(ledger_groups.name, '') || ' ' || coalesce(gstin, '')`;
+  const matchesFilter = joinConditions([
+    filter.partiesOnly === true && IS_PARTY,
+    filter.withoutMobileOnly === true && sql`mobile_numbers = ''`,
+    buildContainsCondition(searchedText, filter.searchText),
+  ]);
   return selectRows(
     reader,
-    sql`${SELECT_LEDGERS}
-      WHERE ${filter.partiesOnly ? IS_PARTY : sql`1`}
-        AND ${filter.withoutMobileOnly ? sql`mobile_numbers = ''` : sql`1`}
-        AND ${buildContainsCondition(searchedText, filter.searchText)}
+    sql`${SELECT_LEDGERS} WHERE ${matchesFilter}
       ORDER BY ledgers.name COLLATE NOCASE, ledger_id LIMIT ${limit} OFFSET ${offset}`,
   );
 }
 
-export async function selectLedgerMaster(
+export function selectLedgerMaster(
   reader: SqlReader,
   ledgerId: string,
 ): Promise<LedgerMasterRow | null> {
-  const [ledger] = await selectRows<LedgerMasterRow>(
+  return selectFirstRow(
     reader,
     sql`${SELECT_LEDGERS} WHERE ledger_id = ${ledgerId}`,
   );
-  return ledger ?? null;
 }
 
 export function selectItemMasters(
@@ -92,13 +98,9 @@ export function selectItemMasters(
   );
 }
 
-export async function selectItemMaster(
+export function selectItemMaster(
   reader: SqlReader,
   itemId: string,
 ): Promise<ItemMaster | null> {
-  const [item] = await selectRows<ItemMaster>(
-    reader,
-    sql`${SELECT_ITEMS} WHERE item_id = ${itemId}`,
-  );
-  return item ?? null;
+  return selectFirstRow(reader, sql`${SELECT_ITEMS} WHERE item_id = ${itemId}`);
 }

@@ -1,4 +1,4 @@
-import { parseIsoDate } from '../../accounting/dates';
+import { MAX_DATE } from '../../accounting/dateLimits';
 import type { SqlWriter } from '../../platform/sqlite';
 import { insertRows, type SqlRow, type TableColumns } from '../insertRows';
 import { buildKeyCondition, type KeySelection } from '../keyFilter';
@@ -9,8 +9,6 @@ import {
   splitIntoBatches,
 } from './openBillComputation';
 import { IS_PARTY, selectParties } from './partyQueries';
-
-const MAX_DATE = parseIsoDate('9999-12-31');
 
 const OPEN_BILLS: TableColumns = {
   name: 'open_bills',

@@ -1,7 +1,13 @@
 import type { Paise, Quantity } from '@lekhapal/workbook';
 import type { Period } from '../../accounting/periods';
 import type { SqlReader } from '../../platform/sqlite';
-import { selectRows, sql, type SqlFragment } from '../sqlFragment';
+import {
+  selectFirstRow,
+  selectRows,
+  sql,
+  type SqlFragment,
+} from '../sqlFragment';
+import { IS_PARTY } from './partyQueries';
 
 export interface PartyDetails {
   ledgerId: string;
@@ -22,7 +28,7 @@ export interface BoughtItem {
 
 const OTHER_PARTY_ENTRIES = sql`SELECT 1 FROM entries AS other CROSS JOIN ledgers USING (ledger_key)
   WHERE other.voucher_key = entry.voucher_key AND other.ledger_key <> party.ledger_key
-    AND ledgers.role IN ('debtor', 'creditor')`;
+    AND ${IS_PARTY}`;
 
 /** The FROM and WHERE clauses for each `entry` of `party` in `period`, with its `voucher`. */
 function buildPartyVoucherSource(
@@ -36,16 +42,15 @@ function buildPartyVoucherSource(
 }
 
 /** Returns null unless `ledgerId` is a debtor or creditor. */
-export async function selectPartyDetails(
+export function selectPartyDetails(
   reader: SqlReader,
   ledgerId: string,
 ): Promise<PartyDetails | null> {
-  const [party] = await selectRows<PartyDetails>(
+  return selectFirstRow(
     reader,
     sql`SELECT ledger_id AS ledgerId, name, address, state, gstin, pan FROM ledgers
-    WHERE ledger_id = ${ledgerId} AND role IN ('debtor', 'creditor')`,
+    WHERE ledger_id = ${ledgerId} AND ${IS_PARTY}`,
   );
-  return party ?? null;
 }
 
 /** Sums the sales vouchers on which the party is the only buyer. The largest amount is first. */

@@ -2,7 +2,13 @@ import type { EpochDay, Paise } from '@lekhapal/workbook';
 import type { OutstandingSide } from '../../accounting/ageing';
 import type { LedgerRole } from '../../accounting/ledgerRoles';
 import type { SqlReader } from '../../platform/sqlite';
-import { selectRows, sql, type SqlFragment } from '../sqlFragment';
+import {
+  joinConditions,
+  selectRows,
+  sql,
+  type SqlFragment,
+} from '../sqlFragment';
+import { buildLedgerTotal, NET_TOTAL } from './ledgerTotals';
 
 /** Selects all parties unless an optional field is set. */
 export interface PartyScope {
@@ -26,11 +32,6 @@ export interface PartyRecord extends LedgerIdentity {
   openingBalance: Paise;
   creditDays: number;
   entryCount: number;
-}
-
-export interface PartyGroup {
-  groupId: string;
-  name: string;
 }
 
 export const IS_PARTY = sql`role IN ('debtor', 'creditor')`;
@@ -59,11 +60,13 @@ export function buildPartyCondition(
   billSource: 'stored' | 'recomputed',
 ): SqlFragment {
   const operator = billSource === 'stored' ? sql`NOT IN` : sql`IN`;
-  return sql`ledgers.ledger_key ${operator} (
+  return joinConditions([
+    sql`ledgers.ledger_key ${operator} (
       SELECT ledger_key FROM party_entry_statistics WHERE last_entry_date > ${asOfDate}
-    )
-    ${ledgerId === undefined ? sql`` : sql`AND ledger_id = ${ledgerId}`}
-    ${groupId === undefined ? sql`` : sql`AND ${buildGroupCondition(groupId)}`}`;
+    )`,
+    ledgerId !== undefined && sql`ledger_id = ${ledgerId}`,
+    groupId !== undefined && buildGroupCondition(groupId),
+  ]);
 }
 
 /** Returns a condition on `ledgers` for the parties whose balance on `asOfDate` is on `side`. */
@@ -74,10 +77,7 @@ export function buildSideCondition({
   if (side === undefined) {
     return sql`1`;
   }
-  const balance = sql`opening_balance + coalesce((
-    SELECT debit_total - credit_total FROM ledger_cumulative_totals
-    WHERE ledger_key = ledgers.ledger_key AND date <= ${asOfDate} ORDER BY date DESC LIMIT 1
-  ), 0)`;
+  const balance = sql`opening_balance + ${buildLedgerTotal(NET_TOTAL, sql`ledgers.ledger_key`, asOfDate)}`;
   return side === 'receivable' ? sql`${balance} > 0` : sql`${balance} < 0`;
 }
 
@@ -92,19 +92,5 @@ export function selectParties(
         coalesce(entry_count, 0) AS entryCount
       FROM ledgers LEFT JOIN party_entry_statistics USING (ledger_key)
       WHERE ${IS_PARTY} AND ${condition}`,
-  );
-}
-
-/** Returns Sundry Debtors, Sundry Creditors and their subgroups, each parent before its children. */
-export function selectPartyGroups(reader: SqlReader): Promise<PartyGroup[]> {
-  return reader.query(
-    `WITH RECURSIVE subtree (group_key, group_id, name, path) AS (
-       SELECT group_key, group_id, name, name FROM ledger_groups
-       WHERE reserved_name IN ('Sundry Debtors', 'Sundry Creditors')
-       UNION ALL
-       SELECT child.group_key, child.group_id, child.name, path || char(9) || child.name
-       FROM subtree JOIN ledger_groups AS child ON child.parent_key = subtree.group_key
-     )
-     SELECT group_id AS groupId, name FROM subtree ORDER BY path COLLATE NOCASE`,
   );
 }

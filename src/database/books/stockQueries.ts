@@ -1,7 +1,13 @@
 import type { EpochDay, Paise, Quantity } from '@lekhapal/workbook';
 import type { CostOffset, ItemPosition } from '../../accounting/stockValuation';
 import type { SqlReader } from '../../platform/sqlite';
-import { selectRows, sql, type SqlFragment } from '../sqlFragment';
+import {
+  joinConditions,
+  selectRows,
+  selectSum,
+  sql,
+  type SqlFragment,
+} from '../sqlFragment';
 import { buildContainsCondition } from '../textSearch';
 import { buildItemPositionJoins, ITEM_POSITION_COLUMNS } from './itemPositions';
 
@@ -28,7 +34,7 @@ export interface StockGroupTotal {
 }
 
 /** An item that changes again later in its valuation period, so that `storedValue` does not hold yet. */
-export interface InterimPosition extends ItemPosition, CostOffset {
+interface InterimPosition extends ItemPosition, CostOffset {
   itemId: string;
   groupName: string | null;
   storedValue: Paise;
@@ -43,10 +49,14 @@ export interface StockFlow {
 }
 
 function buildItemCondition(filter: ItemFilter): SqlFragment {
-  const { itemId, groupName, searchText = '' } = filter;
-  return sql`${itemId === undefined ? sql`1` : sql`item.item_id = ${itemId}`}
-    AND ${groupName === undefined ? sql`1` : sql`coalesce(item.group_name, '') = ${groupName ?? ''}`}
-    AND ${buildContainsCondition(sql`item.name`, searchText)}`;
+  const { itemId, groupName, searchText } = filter;
+  return joinConditions([
+    itemId !== undefined && sql`item.item_id = ${itemId}`,
+    groupName !== undefined &&
+      sql`coalesce(item.group_name, '') = ${groupName ?? ''}`,
+    searchText !== undefined &&
+      buildContainsCondition(sql`item.name`, searchText),
+  ]);
 }
 
 /** CROSS JOIN fixes the join order, so that the item filter runs before the valuation is read. */
@@ -56,16 +66,15 @@ function buildValuedItems(date: EpochDay): SqlFragment {
     AND valuation.from_date <= ${date} AND valuation.to_date >= ${date}`;
 }
 
-export async function selectStoredStockValue(
+export function selectStoredStockValue(
   reader: SqlReader,
   date: EpochDay,
 ): Promise<Paise> {
-  const [{ value }] = await selectRows<{ value: Paise }>(
+  return selectSum(
     reader,
-    sql`SELECT coalesce(sum(closing_value), 0) AS value FROM item_valuations
-    WHERE from_date <= ${date} AND to_date >= ${date}`,
+    sql`closing_value`,
+    sql`item_valuations WHERE from_date <= ${date} AND to_date >= ${date}`,
   );
-  return value;
 }
 
 /** Returns the totals of the items directly in each stock group. */

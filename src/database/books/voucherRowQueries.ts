@@ -40,12 +40,12 @@ export interface VoucherRow extends VoucherSortKey {
   particulars: string | null;
 }
 
-interface RowRange {
+interface KeysetRange {
   after: VoucherSortKey | null;
   limit: number;
 }
 
-function buildFollowsCondition(key: VoucherSortKey | null): SqlFragment {
+function buildCursorCondition(key: VoucherSortKey | null): SqlFragment {
   return key
     ? sql`(voucher.date, voucher.number_order, voucher.voucher_id)
       > (${key.date}, ${key.numberOrder}, ${key.voucherId})`
@@ -70,14 +70,14 @@ function buildVoucherGroups(
 function buildPageCondition(
   source: LineSource,
   filter: VoucherRowFilter,
-  { after, limit }: RowRange,
+  { after, limit }: KeysetRange,
 ): SqlFragment {
   const { from, to } = filter.period;
-  const isUnreadDay = sql`line.date BETWEEN ${after ? after.date + 1 : from} AND ${to}`;
+  const isAfterCursorDate = sql`line.date BETWEEN ${after ? after.date + 1 : from} AND ${to}`;
   return sql`line.date BETWEEN ${after?.date ?? from} AND coalesce((
-      SELECT line.date ${buildVoucherGroups(source, filter, isUnreadDay)}
+      SELECT line.date ${buildVoucherGroups(source, filter, isAfterCursorDate)}
       ORDER BY line.date, line.voucher_key LIMIT 1 OFFSET ${limit - 1}
-    ), ${to}) AND ${buildFollowsCondition(after)}`;
+    ), ${to}) AND ${buildCursorCondition(after)}`;
 }
 
 /** Returns one row for each voucher, by date, number and id. Without `range` it returns all of them. */
@@ -85,7 +85,7 @@ export function selectVoucherRows<Row extends VoucherRow>(
   reader: SqlReader,
   source: LineSource,
   filter: VoucherRowFilter,
-  range?: RowRange,
+  range?: KeysetRange,
 ): Promise<Row[]> {
   const rangeCondition = range
     ? buildPageCondition(source, filter, range)

@@ -3,9 +3,9 @@ import { negateAmount, sumBy } from '../../accounting/money';
 import type { Period } from '../../accounting/periods';
 import type {
   BalanceAmounts,
-  LedgerGroup,
   Movement,
 } from '../../database/books/balanceQueries';
+import type { LedgerGroup } from '../../database/books/groupQueries';
 import { filterByText } from '../search/textFilter';
 
 /**

@@ -1,11 +1,11 @@
 import {
   type LedgerGroup,
   selectLedgerGroups,
-} from '../../database/books/balanceQueries';
+} from '../../database/books/groupQueries';
 import type { SqlReader } from '../../platform/sqlite';
 
-export interface GroupBranch extends LedgerGroup {
-  subgroups: GroupBranch[];
+export interface GroupTree extends LedgerGroup {
+  subgroups: GroupTree[];
 }
 
 /** The part of the final accounts in which a group appears. */
@@ -50,18 +50,18 @@ export function getAccountSection(group: LedgerGroup): AccountSection {
  */
 export async function readGroupHierarchy(
   reader: SqlReader,
-): Promise<GroupBranch[]> {
+): Promise<GroupTree[]> {
   const groups = await selectLedgerGroups(reader);
-  const branches = new Map<number | null, GroupBranch>(
+  const trees = new Map<number | null, GroupTree>(
     groups.map(group => [group.groupKey, { ...group, subgroups: [] }]),
   );
-  const primaryGroups: GroupBranch[] = [];
-  for (const branch of branches.values()) {
-    const parent = branches.get(branch.parentKey);
-    if (parent && getAccountSection(parent) === getAccountSection(branch)) {
-      parent.subgroups.push(branch);
+  const primaryGroups: GroupTree[] = [];
+  for (const tree of trees.values()) {
+    const parent = trees.get(tree.parentKey);
+    if (parent && getAccountSection(parent) === getAccountSection(tree)) {
+      parent.subgroups.push(tree);
     } else {
-      primaryGroups.push(branch);
+      primaryGroups.push(tree);
     }
   }
   return primaryGroups.sort(
@@ -69,10 +69,7 @@ export async function readGroupHierarchy(
   );
 }
 
-/** Returns `branches` and all their descendants. */
-export function flattenGroups(branches: GroupBranch[]): GroupBranch[] {
-  return branches.flatMap(branch => [
-    branch,
-    ...flattenGroups(branch.subgroups),
-  ]);
+/** Returns `trees` and all their descendants. */
+export function flattenGroups(trees: GroupTree[]): GroupTree[] {
+  return trees.flatMap(tree => [tree, ...flattenGroups(tree.subgroups)]);
 }

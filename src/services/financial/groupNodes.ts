@@ -9,11 +9,7 @@ import {
   isEmptyNode,
   sumAmounts,
 } from './balanceRows';
-import {
-  flattenGroups,
-  type GroupBranch,
-  STOCK_IN_HAND,
-} from './groupHierarchy';
+import { flattenGroups, type GroupTree, STOCK_IN_HAND } from './groupHierarchy';
 import type { ReportContext } from './reportContext';
 
 /** Whose ledgers a report lists. A search always covers the ledgers of all groups. */
@@ -21,7 +17,7 @@ export type LedgerScope = 'noGroup' | 'topGroups' | 'allGroups';
 
 /** A row that is not a ledger and counts in the total of `group`. */
 interface ExtraChild {
-  group: GroupBranch;
+  group: GroupTree;
   node: BalanceNode;
 }
 
@@ -48,20 +44,20 @@ function hasOwnRow(node: BalanceNode, isStockInHand: boolean): boolean {
   return !(isStockInHand && isEmptyNode(node));
 }
 
-function getGroupKeys(branches: GroupBranch[]): number[] {
-  return branches.map(branch => branch.groupKey);
+function getGroupKeys(trees: GroupTree[]): number[] {
+  return trees.map(tree => tree.groupKey);
 }
 
 async function readLedgerNodesByGroupId(
   context: ReportContext,
-  branches: GroupBranch[],
+  trees: GroupTree[],
   scope: LedgerScope,
 ): Promise<Map<string | null, BalanceNode[]>> {
   const { reader, searchText } = context;
   const groupsByScope = {
     noGroup: [],
-    topGroups: branches,
-    allGroups: flattenGroups(branches),
+    topGroups: trees,
+    allGroups: flattenGroups(trees),
   };
   const groups = groupsByScope[searchText === '' ? scope : 'allGroups'];
   const ledgers = await selectLedgerBalances(reader, context, {
@@ -80,25 +76,25 @@ async function readLedgerNodesByGroupId(
   return nodesByGroupId;
 }
 
-/** Returns a node for each of `branches`. SQLite sums the ledgers, so only listed ones are read. */
+/** Returns a node for each of `trees`. SQLite sums the ledgers, so only listed ones are read. */
 export async function readGroupNodes(
   context: ReportContext,
-  branches: GroupBranch[],
+  trees: GroupTree[],
   scope: LedgerScope,
   extraChild?: ExtraChild,
 ): Promise<BalanceNode[]> {
   const { reader, period, basis, hasMovement } = context;
-  const ledgerNodes = await readLedgerNodesByGroupId(context, branches, scope);
+  const ledgerNodes = await readLedgerNodesByGroupId(context, trees, scope);
   const groupAmounts = await selectGroupAmounts(
     reader,
     context,
-    getGroupKeys(flattenGroups(branches)),
+    getGroupKeys(flattenGroups(trees)),
   );
   const ledgerTotals = new Map(
     groupAmounts.map(amounts => [amounts.groupKey, amounts]),
   );
 
-  function createGroupNode(group: GroupBranch): BalanceNode {
+  function createGroupNode(group: GroupTree): BalanceNode {
     const subnodes = group.subgroups
       .map(createGroupNode)
       .filter(node =>
@@ -125,5 +121,5 @@ export async function readGroupNodes(
     };
   }
 
-  return branches.map(createGroupNode);
+  return trees.map(createGroupNode);
 }

@@ -9,7 +9,7 @@ import {
 } from './balanceRows';
 import {
   flattenGroups,
-  type GroupBranch,
+  type GroupTree,
   readGroupHierarchy,
   STOCK_IN_HAND,
 } from './groupHierarchy';
@@ -50,10 +50,10 @@ type GroupContent = Pick<BalanceNode, 'amounts' | 'children'>;
  */
 async function readStockInHandContent(
   context: ReportContext,
-  group: GroupBranch,
+  group: GroupTree,
 ): Promise<GroupContent> {
-  const { reader, details, period } = context;
-  if (details.inventoryIntegrated) {
+  const { reader, companyDetails, period } = context;
+  if (companyDetails.inventoryIntegrated) {
     const node = await readStockAssetNode(context);
     const [content] = await readGroupNodes(context, [group], 'topGroups', {
       group,
@@ -70,7 +70,7 @@ async function readStockInHandContent(
 
 async function readGroupContent(
   context: ReportContext,
-  group: GroupBranch,
+  group: GroupTree,
 ): Promise<GroupContent> {
   if (group.reservedName === STOCK_IN_HAND) {
     return readStockInHandContent(context, group);
@@ -103,7 +103,7 @@ export function getGroupSummary(
       };
     }
     const group = flattenGroups(primaryGroups).find(
-      branch => branch.groupId === groupId,
+      tree => tree.groupId === groupId,
     );
     if (!group) {
       return null;

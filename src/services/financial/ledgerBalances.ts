@@ -17,13 +17,16 @@ import { readStockValue } from './stockValue';
 /** Returns the result of everything before `close`, as a balance: a profit is a credit. */
 export async function readEarlierResult(
   reader: SqlReader,
-  details: Company,
+  companyDetails: Company,
   close: RevenueClose,
   stockValueAtClose: Paise,
 ): Promise<Paise> {
   return (
     (await selectClosedRevenue(reader, close)) +
-    (await selectInitialStockValue(reader, details.inventoryIntegrated)) -
+    (await selectInitialStockValue(
+      reader,
+      companyDetails.inventoryIntegrated,
+    )) -
     stockValueAtClose
   );
 }
@@ -54,8 +57,8 @@ export async function readLedgerBalances(
   period: Period,
   filter: LedgerFilter,
 ): Promise<LedgerPeriodBalance[]> {
-  const details = await selectCompany(reader);
-  const close = getYearClose(period, details);
+  const companyDetails = await selectCompany(reader);
+  const close = getYearClose(period, companyDetails);
   const ledgers = await selectLedgerBalances(
     reader,
     { period, close, hasMovement: true },
@@ -65,12 +68,12 @@ export async function readLedgerBalances(
   if (profitAndLoss) {
     const stockValue = await readStockValue(
       reader,
-      details,
+      companyDetails,
       close.startDate - 1,
     );
     const earlierResult = await readEarlierResult(
       reader,
-      details,
+      companyDetails,
       close,
       stockValue,
     );

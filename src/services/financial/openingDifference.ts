@@ -10,12 +10,15 @@ import type { ReportContext } from './reportContext';
 export async function readOpeningDifferenceNode({
   reader,
   i18n,
-  details,
+  companyDetails,
   hasMovement,
 }: ReportContext): Promise<BalanceNode> {
   const difference = negateAmount(
     (await selectLedgerOpeningTotal(reader)) +
-      (await selectInitialStockValue(reader, details.inventoryIntegrated)),
+      (await selectInitialStockValue(
+        reader,
+        companyDetails.inventoryIntegrated,
+      )),
   );
   const movement = {
     openingBalance: difference,
@@ -27,7 +30,7 @@ export async function readOpeningDifferenceNode({
     amounts: createAmounts(difference, hasMovement ? movement : undefined),
     target: {
       kind: 'openingBalances',
-      period: { from: details.booksFrom, to: details.booksFrom },
+      period: { from: companyDetails.booksFrom, to: companyDetails.booksFrom },
     },
     children: [],
   };

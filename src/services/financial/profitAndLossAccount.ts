@@ -18,7 +18,12 @@ async function readResultBefore(
   close: RevenueClose,
 ): Promise<Paise> {
   const stockValue = await context.readStockValue(close.startDate - 1);
-  return readEarlierResult(context.reader, context.details, close, stockValue);
+  return readEarlierResult(
+    context.reader,
+    context.companyDetails,
+    close,
+    stockValue,
+  );
 }
 
 function createPart(
@@ -37,7 +42,7 @@ function createPart(
 export async function readProfitAndLossAccountNode(
   context: ReportContext,
 ): Promise<BalanceNode> {
-  const { reader, i18n, details, period, close } = context;
+  const { reader, i18n, companyDetails, period, close } = context;
   const [ledger] = await selectLedgerBalances(
     reader,
     { period, close, hasMovement: true },
@@ -46,7 +51,7 @@ export async function readProfitAndLossAccountNode(
   const resultBeforeYear = await readResultBefore(context, close);
   const resultBeforePeriod = await readResultBefore(
     context,
-    getPeriodClose(period, details),
+    getPeriodClose(period, companyDetails),
   );
   const resultToDate = await readResultBefore(context, {
     startDate: period.to + 1,

@@ -26,7 +26,7 @@ export interface BalanceViewOptions {
 export interface ReportContext extends BalanceQuery, RowFilter {
   reader: SqlReader;
   i18n: I18n;
-  details: Company;
+  companyDetails: Company;
   basis: ReportBasis;
   /** Reads each date once, because a date in the middle of a year revalues the items. */
   readStockValue(date: EpochDay): Promise<Paise>;
@@ -45,23 +45,23 @@ export function runReport<Report>(
   readReport: (context: ReportContext) => Promise<Report>,
 ): Promise<Report> {
   return company.books.read(async reader => {
-    const details = await selectCompany(reader);
+    const companyDetails = await selectCompany(reader);
     const getClose = basis === 'profitAndLoss' ? getPeriodClose : getYearClose;
     const stockValues = new Map<EpochDay, Paise>();
     return readReport({
       reader,
       i18n: company.account.runtime.i18n,
-      details,
+      companyDetails,
       basis,
       period,
-      close: getClose(period, details),
+      close: getClose(period, companyDetails),
       hasMovement,
       includesEmptyRows,
       searchText: searchText.trim(),
       async readStockValue(date) {
         const value =
           stockValues.get(date) ??
-          (await readStockValue(reader, details, date));
+          (await readStockValue(reader, companyDetails, date));
         stockValues.set(date, value);
         return value;
       },

@@ -1,25 +1,19 @@
 import type { Paise } from '@lekhapal/workbook';
 import { negateAmount } from '../../accounting/money';
 import { getFinancialYear, type Period } from '../../accounting/periods';
-import {
-  type BalanceAmounts,
-  selectLedgerGroups,
-} from '../../database/books/balanceQueries';
+import type { BalanceAmounts } from '../../database/books/balanceQueries';
+import { selectLedgerGroups } from '../../database/books/groupQueries';
 import { type BalanceNode, createAmounts, type RowTarget } from './balanceRows';
-import {
-  flattenGroups,
-  type GroupBranch,
-  STOCK_IN_HAND,
-} from './groupHierarchy';
+import { flattenGroups, type GroupTree, STOCK_IN_HAND } from './groupHierarchy';
 import { type LedgerScope, readGroupNodes } from './groupNodes';
 import type { ReportContext } from './reportContext';
 
 /** Returns the report whose closing value on `period.to` is the stock value. */
 async function readStockTarget(
-  { reader, details }: ReportContext,
+  { reader, companyDetails }: ReportContext,
   period: Period,
 ): Promise<RowTarget> {
-  const groups = details.inventoryIntegrated
+  const groups = companyDetails.inventoryIntegrated
     ? []
     : await selectLedgerGroups(reader);
   const groupId = groups.find(
@@ -53,10 +47,10 @@ function createStockAmounts(
 export async function readOpeningStockNode(
   context: ReportContext,
 ): Promise<BalanceNode> {
-  const { i18n, details, close, hasMovement } = context;
+  const { i18n, companyDetails, close, hasMovement } = context;
   const date = close.startDate - 1;
   const value = await context.readStockValue(date);
-  const { from } = getFinancialYear(date, details.fyStart);
+  const { from } = getFinancialYear(date, companyDetails.fyStart);
   return {
     name: i18n.t('financial:openingStock'),
     amounts: hasMovement
@@ -91,23 +85,21 @@ export function readStockAssetNode(
     : readClosingStockNode(context);
 }
 
-export function findCurrentAssets(
-  branches: GroupBranch[],
-): GroupBranch | undefined {
-  return flattenGroups(branches).find(
+export function findCurrentAssets(trees: GroupTree[]): GroupTree | undefined {
+  return flattenGroups(trees).find(
     group => group.reservedName === 'Current Assets',
   );
 }
 
-/** Puts the stock under Current Assets, or after `branches` if that group is not among them. */
+/** Puts the stock under Current Assets, or after `trees` if that group is not among them. */
 export async function readGroupNodesWithStock(
   context: ReportContext,
-  branches: GroupBranch[],
+  trees: GroupTree[],
   scope: LedgerScope,
 ): Promise<BalanceNode[]> {
   const node = await readStockAssetNode(context);
-  const group = findCurrentAssets(branches);
+  const group = findCurrentAssets(trees);
   return group
-    ? readGroupNodes(context, branches, scope, { group, node })
-    : [...(await readGroupNodes(context, branches, scope)), node];
+    ? readGroupNodes(context, trees, scope, { group, node })
+    : [...(await readGroupNodes(context, trees, scope)), node];
 }

@@ -7,10 +7,10 @@ import { readInventoryValue } from '../stock/itemBalances';
 /** Returns the stock value that the financial reports use at the end of `date`. */
 export async function readStockValue(
   reader: SqlReader,
-  details: Company,
+  companyDetails: Company,
   date: EpochDay,
 ): Promise<Paise> {
-  if (details.inventoryIntegrated) {
+  if (companyDetails.inventoryIntegrated) {
     return readInventoryValue(reader, date);
   }
   const stockLedgers = await selectStockLedgerValues(reader, date);

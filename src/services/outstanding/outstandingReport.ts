@@ -11,7 +11,7 @@ import type { OutstandingFilter } from '../../database/books/ageingQueries';
 import {
   type PartyGroup,
   selectPartyGroups,
-} from '../../database/books/partyQueries';
+} from '../../database/books/groupQueries';
 import type { CompanyContext } from '../companyContext';
 
 export const OUTSTANDING_SORT_KEYS = ['amount', 'age', 'name'] as const;
