@@ -13,7 +13,7 @@ import { getDocumentContext } from './documentContext';
 import type { CompanyPeriodRequest } from './documentRequest';
 import { formatAmountLine, formatBold } from './messageText';
 import type { PreparedDocument } from './preparedDocument';
-import { prepareReportDocument } from './reportDocument';
+import { prepareReportDocument, renderReportHtml } from './reportDocument';
 
 export async function buildBalanceSheetDocument(
   company: CompanyContext,
@@ -77,13 +77,14 @@ export async function buildTrialBalanceDocument(
   ]);
 }
 
+/** The message needs only the total, so the items of the groups are read when the HTML is rendered. */
 export async function buildStockSummaryDocument(
   company: CompanyContext,
   { period }: CompanyPeriodRequest,
 ): Promise<PreparedDocument> {
   const context = await getDocumentContext(company);
   const { i18n } = context;
-  const report = await getStockSummary(company, { period, isExpanded: true });
+  const report = await getStockSummary(company, { period });
   const summary = [
     formatBold(
       formatAmountLine(
@@ -92,7 +93,19 @@ export async function buildStockSummaryDocument(
       ),
     ),
   ];
-  return prepareReportDocument(context, buildStockSummaryTable(i18n, report), [
-    summary,
-  ]);
+  return {
+    ...prepareReportDocument(context, buildStockSummaryTable(i18n, report), [
+      summary,
+    ]),
+    async renderHtml() {
+      const expandedReport = await getStockSummary(company, {
+        period,
+        isExpanded: true,
+      });
+      return renderReportHtml(
+        context,
+        buildStockSummaryTable(i18n, expandedReport),
+      );
+    },
+  };
 }
