@@ -1,4 +1,4 @@
-export interface GstState {
+interface GstState {
   /** The two digits that start a GSTIN. */
   code: string;
   name: string;

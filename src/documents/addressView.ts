@@ -1,16 +1,12 @@
 import type { Company } from '@lekhapal/workbook';
 import { findGstState } from '../accounting/gstStates';
+import { buildFields, type FieldView } from './fieldView';
 
 export interface PrintAddress {
   name: string;
   address?: string | null;
   gstin?: string | null;
   state?: string | null;
-}
-
-export interface FieldView {
-  label: string;
-  value: string;
 }
 
 export interface AddressView {
@@ -20,18 +16,7 @@ export interface AddressView {
   fields: FieldView[];
 }
 
-export const FIELDS_PARTIAL = `{{#fields}}<p class="field"><span>{{label}}</span><span>:</span><span>{{value}}</span></p>{{/fields}}`;
-
 export const ADDRESS_PARTIAL = `<p class="small">{{heading}}</p><p class="name">{{name}}</p><p class="multiline">{{address}}</p>{{>fields}}`;
-
-/** Leaves out the fields that have no value. */
-export function buildFields(
-  valuesByLabel: Record<string, string | null | undefined>,
-): FieldView[] {
-  return Object.entries(valuesByLabel).flatMap(([label, value]) =>
-    value ? [{ label, value }] : [],
-  );
-}
 
 function formatState(address: PrintAddress): string | null | undefined {
   const state = findGstState(address);

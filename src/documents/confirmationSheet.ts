@@ -18,7 +18,7 @@ interface ConfirmationLine {
   amount: Paise;
 }
 
-export interface ConfirmationData {
+interface ConfirmationData {
   party: PrintAddress & { pan: string | null };
   period: Period;
   letterDate: EpochDay;

@@ -1,5 +1,6 @@
 import Mustache from 'mustache';
-import { ADDRESS_PARTIAL, FIELDS_PARTIAL } from './addressView';
+import { ADDRESS_PARTIAL } from './addressView';
+import { FIELDS_PARTIAL } from './fieldView';
 import { PAGE_STYLES } from './pageStyles';
 import type { PrintContext } from './printContext';
 import { QR_PARTIAL, UPI_PARTIAL } from './qrCode';

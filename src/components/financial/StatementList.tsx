@@ -9,7 +9,7 @@ import type {
   StatementRequest,
   StatementRow,
 } from '../../services/financial/ledgerStatement';
-import { hidesRows } from '../../services/financial/runningRows';
+import { hasRowFilter } from '../../services/financial/runningRows';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { EmptyState } from '../common/EmptyState';
@@ -80,7 +80,7 @@ export function StatementList({
         </>
       }
       emptyState={
-        hidesRows(request) ? (
+        hasRowFilter(request) ? (
           <NoMatches />
         ) : (
           <EmptyState

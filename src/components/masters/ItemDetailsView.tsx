@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../../accounting/money';
 import { formatQuantity } from '../../accounting/quantities';
+import { formatPercent } from '../../documents/printFormats';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { ItemDetails } from '../../services/masters/itemMasters';
 import { MenuGroup } from '../common/MenuGroup';
@@ -22,7 +23,7 @@ export function ItemDetailsView({ item }: { item: ItemDetails }): ReactElement {
           [t('fields.stockGroup'), item.groupName],
           [t('fields.unit'), unit],
           [t('fields.hsn'), item.hsn],
-          [t('fields.gstRate'), gstRate === null ? null : `${gstRate}%`],
+          [t('fields.gstRate'), formatPercent(gstRate)],
           [
             t('fields.quantityToday'),
             formatQuantity(item.closingQuantity, unit),

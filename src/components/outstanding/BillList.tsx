@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCompanyOverview } from '../../hooks/useCompanyOverview';
 import {
   type BillWiseReport,
-  narrowToSlab,
+  filterBySlab,
   type OutstandingBill,
 } from '../../services/outstanding/billWiseReport';
 import { formatSlab } from '../../services/outstanding/outstandingText';
@@ -27,7 +27,7 @@ export function BillList({
   const { booksFrom } = useCompanyOverview();
   const { filter, slabs, totals, searchText } = report;
   const { rows, slabIndex } = useMemo(
-    () => narrowToSlab(report, selectedSlabIndex),
+    () => filterBySlab(report, selectedSlabIndex),
     [report, selectedSlabIndex],
   );
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PartyGroup } from '../../database/books/groupQueries';
 import type { OutstandingOptions } from '../../hooks/outstanding/useOutstandingReport';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { OUTSTANDING_SORT_KEYS } from '../../services/outstanding/outstandingReport';
+import { OUTSTANDING_SORT_KEYS } from '../../services/outstanding/outstandingSort';
 import { Chip } from '../common/Chip';
 import { DateChip } from '../common/DateChip';
 import { OptionChip } from '../common/OptionChip';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { sumTaxes } from '../../accounting/gst';
 import { formatRupees } from '../../accounting/money';
 import type { VoucherDetail } from '../../accounting/voucherDetail';
-import { buildFields } from '../../documents/addressView';
+import { buildFields } from '../../documents/fieldView';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';

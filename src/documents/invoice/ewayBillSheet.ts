@@ -1,12 +1,8 @@
 import { formatDate } from '../../accounting/dates';
 import { sumTaxes } from '../../accounting/gst';
 import { formatQuantity } from '../../accounting/quantities';
-import {
-  buildAddressView,
-  buildFields,
-  type FieldView,
-  type PrintAddress,
-} from '../addressView';
+import { buildAddressView, type PrintAddress } from '../addressView';
+import { buildFields, type FieldView } from '../fieldView';
 import { renderSheet, type Sheet, type SheetTemplate } from '../page';
 import type { PrintContext } from '../printContext';
 import { formatLineAmount, formatPercent } from '../printFormats';

@@ -4,9 +4,8 @@ import {
   type AddressView,
   buildAddressView,
   buildCompanyView,
-  buildFields,
-  type FieldView,
 } from '../addressView';
+import { buildFields, type FieldView } from '../fieldView';
 import type { PrintContext } from '../printContext';
 import { buildEInvoiceQr, type QrView } from '../qrCode';
 import { formatDateText } from './dateText';

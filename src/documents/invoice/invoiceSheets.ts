@@ -1,6 +1,6 @@
 import { formatAmountInWords } from '../../accounting/amountInWords';
 import { formatDate } from '../../accounting/dates';
-import { buildFields, type FieldView } from '../addressView';
+import { buildFields, type FieldView } from '../fieldView';
 import { renderSheet, type Sheet } from '../page';
 import { COPY_LABELS } from '../printConfig';
 import { getPaymentDetails, type PrintContext } from '../printContext';

@@ -10,7 +10,7 @@ import {
   type VoucherDetail,
 } from '../../accounting/voucherDetail';
 import { MAIN_LEDGER_SIGNS } from '../../accounting/voucherTotals';
-import { buildFields } from '../addressView';
+import { buildFields } from '../fieldView';
 import { renderSheet, type Sheet, type SheetTemplate } from '../page';
 import type { PrintContext } from '../printContext';
 import type { TableView } from '../tableView';

@@ -6,12 +6,14 @@ import {
   getBillWiseReport,
   searchBillWiseReport,
 } from '../../services/outstanding/billWiseReport';
+import type {
+  OutstandingReport,
+  OutstandingRow,
+} from '../../services/outstanding/outstandingReport';
 import {
-  type OutstandingReport,
-  type OutstandingRow,
   type OutstandingSortKey,
   sortOutstandingRows,
-} from '../../services/outstanding/outstandingReport';
+} from '../../services/outstanding/outstandingSort';
 import {
   getPartyWiseReport,
   type PartyWiseReport,
@@ -49,7 +51,7 @@ function sortReport<Row extends OutstandingRow>(
   return { ...report, rows: sortOutstandingRows(report.rows, sortKey) };
 }
 
-function searchAndSort(
+function searchAndSortResult(
   { view, report }: OutstandingResult,
   searchText: string,
   sortKey: OutstandingSortKey,
@@ -78,7 +80,7 @@ export function useOutstandingReport({
   );
   const deferredText = useDeferredValue(searchText);
   const result = useMemo(
-    () => data && searchAndSort(data, deferredText, sortKey),
+    () => data && searchAndSortResult(data, deferredText, sortKey),
     [data, deferredText, sortKey],
   );
   return { data: result, isError, refetch };

@@ -1,8 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import {
   LOCAL_SALE,
   openDocumentCompany,
 } from '../../../test/documents/documentBooks';
+import { pressButton } from '../../../test/pressButton';
+import { pressText } from '../../../test/pressText';
 import { renderScreen } from '../../../test/renderApp';
 
 it("shares a Confirmation of Accounts from a party's statement", async () => {
@@ -11,11 +13,9 @@ it("shares a Confirmation of Accounts from a party's statement", async () => {
     ledgerId: 'Sharma',
   });
 
-  fireEvent.press(await screen.findByText('Documents'));
-  fireEvent.press(await screen.findByText('Confirmation of Accounts'));
-  fireEvent.press(
-    await screen.findByRole('button', { name: 'Share PDF', disabled: false }),
-  );
+  await pressText('Documents');
+  await pressText('Confirmation of Accounts');
+  await pressButton('Share PDF');
 
   await waitFor(() =>
     expect(runtime.dependencies.shareSheet.shares).toMatchObject([

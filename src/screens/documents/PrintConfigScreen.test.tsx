@@ -29,18 +29,21 @@ it('previews a change before it is saved', async () => {
   );
 });
 
-it('saves the blocks and the copy count', async () => {
+it.each([
+  [
+    'a hidden block',
+    'IRN and QR code',
+    { blocks: { qr: false, consignee: true } },
+  ],
+  ['the copy count', '2', { copyCount: 2 }],
+])('saves %s', async (_name, controlText, expected) => {
   const company = await openPrintConfig();
 
-  fireEvent.press(screen.getByText('IRN and QR code'));
-  fireEvent.press(screen.getByText('2'));
+  fireEvent.press(screen.getByText(controlText));
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await screen.findByText('Print Config saved');
 
-  expect(await getPrintConfig(company)).toMatchObject({
-    copyCount: 2,
-    blocks: { qr: false, consignee: true },
-  });
+  expect(await getPrintConfig(company)).toMatchObject(expected);
 });
 
 it('does not save an invalid UPI id', async () => {

@@ -5,7 +5,7 @@ import { QueryView } from '../../components/common/QueryView';
 import { ReportScreen } from '../../components/common/ReportScreen';
 import { BalanceList } from '../../components/financial/BalanceList';
 import { BalanceViewChips } from '../../components/financial/BalanceViewChips';
-import { MissingMaster } from '../../components/financial/MissingMaster';
+import { MissingMaster } from '../../components/masters/MissingMaster';
 import { ShareReportButton } from '../../components/sharing/ShareReportButton';
 import type { ReportTable } from '../../documents/reportTable';
 import { useCompany } from '../../hooks/useCompany';

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildBooks } from '../../../test/builders/buildBooks';
 import { importTestCompany } from '../../../test/openTestCompany';
+import { pressButton } from '../../../test/pressButton';
+import { pressText } from '../../../test/pressText';
 import { renderScreen } from '../../../test/renderApp';
 import {
   createCashSale,
@@ -135,10 +137,8 @@ describe("a party's Ledger Statement", () => {
     });
     const { shares } = runtime.dependencies.shareSheet;
 
-    fireEvent.press(
-      await screen.findByRole('button', { name: 'Share', disabled: false }),
-    );
-    fireEvent.press(await screen.findByText('PDF'));
+    await pressButton('Share');
+    await pressText('PDF');
 
     await waitFor(() => expect(shares).toHaveLength(1));
     expect(shares[0].file.content).not.toContain('Gupta');

@@ -1,14 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/pressButton';
+import { pressText } from '../../../test/pressText';
 import { renderScreen } from '../../../test/renderApp';
 import { MAY, openJournal, TRADER_JOURNAL } from '../../../test/reportFigures';
 
 async function openScreen(name, params = {}, journal = TRADER_JOURNAL) {
   const { runtime } = renderScreen(await openJournal(journal), name, params);
   return runtime.dependencies;
-}
-
-async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
 }
 
 describe('Trial Balance', () => {
@@ -131,9 +129,7 @@ it.each([
 ])('shares %s as CSV', async (name, params, expected) => {
   const { shareSheet } = await openScreen(name, params);
 
-  fireEvent.press(
-    await screen.findByRole('button', { name: 'Share', disabled: false }),
-  );
+  await pressButton('Share');
   await pressText('CSV');
 
   await waitFor(() =>

@@ -50,7 +50,7 @@ export function MastersScreen({ route }: ScreenProps<'Masters'>): ReactElement {
             label: t(`kinds.${value}`),
           }))}
           value={kind}
-          onChange={value => setKind(value)}
+          onChange={setKind}
         />
       }
       filters={

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildOutstandingBooks } from '../../../test/builders/partyBooks';
 import { openTestCompany } from '../../../test/openTestCompany';
+import { pressText } from '../../../test/pressText';
 import { renderScreen } from '../../../test/renderApp';
 
 let dependencies;
@@ -11,10 +12,6 @@ beforeEach(async () => {
   renderScreen(company, 'Outstanding', { side: 'receivable' });
   await screen.findByText('Sharma');
 });
-
-async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
-}
 
 async function shareCsv() {
   fireEvent.press(screen.getByLabelText('Share'));

@@ -18,7 +18,7 @@ import {
 import { useCompanyQuery } from '../../hooks/useQueries';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
-import { narrowToSlab } from '../../services/outstanding/billWiseReport';
+import { filterBySlab } from '../../services/outstanding/billWiseReport';
 import { getPartyGroups } from '../../services/outstanding/outstandingReport';
 import {
   buildBillWiseTable,
@@ -59,7 +59,7 @@ export function OutstandingScreen({
     );
     return view === 'partyWise'
       ? buildPartyWiseTable(i18n, report, group?.name)
-      : buildBillWiseTable(i18n, narrowToSlab(report, slabIndex), group?.name);
+      : buildBillWiseTable(i18n, filterBySlab(report, slabIndex), group?.name);
   }
 
   return (

@@ -6,7 +6,7 @@ import { DateChip } from '../../components/common/DateChip';
 import { QueryView } from '../../components/common/QueryView';
 import { ReportScreen } from '../../components/common/ReportScreen';
 import { PartyBanner } from '../../components/contacts/PartyBanner';
-import { MissingMaster } from '../../components/financial/MissingMaster';
+import { MissingMaster } from '../../components/masters/MissingMaster';
 import { BillList } from '../../components/outstanding/BillList';
 import { PartyDocumentActions } from '../../components/sharing/PartyDocumentActions';
 import { ShareReportButton } from '../../components/sharing/ShareReportButton';

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildOutstandingBooks } from '../../../test/builders/partyBooks';
 import { openTestCompany } from '../../../test/openTestCompany';
+import { pressText } from '../../../test/pressText';
 import { renderScreen } from '../../../test/renderApp';
 
 async function enterSearchText(searchText) {
@@ -18,7 +19,7 @@ it.each([
   async (searchText, resultText, expectedHeading) => {
     await enterSearchText(searchText);
 
-    fireEvent.press(await screen.findByText(resultText));
+    await pressText(resultText);
 
     expect(
       await screen.findByRole('heading', { name: expectedHeading }),

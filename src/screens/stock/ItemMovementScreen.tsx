@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PeriodControl } from '../../components/common/PeriodControl';
 import { QueryView } from '../../components/common/QueryView';
 import { ReportScreen } from '../../components/common/ReportScreen';
-import { MissingMaster } from '../../components/financial/MissingMaster';
+import { MissingMaster } from '../../components/masters/MissingMaster';
 import { ShareReportButton } from '../../components/sharing/ShareReportButton';
 import { ItemMovementList } from '../../components/stock/ItemMovementList';
 import type { ReportTable } from '../../documents/reportTable';

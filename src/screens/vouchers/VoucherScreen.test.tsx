@@ -8,6 +8,8 @@ import {
 import { extractText } from '../../../test/documents/documentText';
 import { createFakeDependencies } from '../../../test/fakes/dependencies';
 import { importTestCompany } from '../../../test/openTestCompany';
+import { pressButton } from '../../../test/pressButton';
+import { pressText } from '../../../test/pressText';
 import { renderScreen } from '../../../test/renderApp';
 import { DEMO_ACCOUNT_ID } from '../../services/accountContext';
 import { createRuntime } from '../../services/runtime';
@@ -16,11 +18,6 @@ async function openVoucher(voucherId, ledgerId) {
   const company = await openDocumentCompany([LOCAL_SALE, SHARED_RECEIPT]);
   return renderScreen(company, 'Voucher', { voucherId, ledgerId }).runtime
     .dependencies;
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  fireEvent.press(button);
 }
 
 async function getPreviewText() {
@@ -115,8 +112,8 @@ it("shares one party's copy of a shared receipt that was opened from its stateme
 it("switches a shared receipt to one party's copy", async () => {
   await openVoucher('receipt', 'Bank');
 
-  fireEvent.press(await screen.findByText('Whole voucher'));
-  fireEvent.press(await screen.findByText('Only Sharma'));
+  await pressText('Whole voucher');
+  await pressText('Only Sharma');
 
   await waitFor(async () =>
     expect(await getPreviewText()).toContain('Total ₹611.00'),
@@ -129,8 +126,8 @@ it.each([
 ])('opens the report of %s from the details', async (name, expected) => {
   await openVoucher('sale');
 
-  fireEvent.press(await screen.findByText('Details'));
-  fireEvent.press(await screen.findByText(name));
+  await pressText('Details');
+  await pressText(name);
 
   expect((await screen.findAllByText(expected))[0]).toBeOnTheScreen();
 });

@@ -138,6 +138,24 @@ describe('with one sale and one receipt', () => {
   });
 });
 
+it.each([false, true])(
+  'prints the voucher type in place of another party, with narrations %s',
+  async narration => {
+    const company = await openDocumentCompany([
+      {
+        date: '2026-05-05',
+        type: 'journal',
+        entries: { Gupta: 100, Sharma: -100 },
+      },
+    ]);
+    await changePrintConfig(company, { blocks: { narration } });
+
+    expect(
+      await renderDocumentText(company, createRequest('statement')),
+    ).toContain('5-May-26 Journal Journal 1');
+  },
+);
+
 it('names the item bought most often and the largest quantity', async () => {
   const company = await openDocumentCompany([
     LOCAL_SALE,

@@ -155,14 +155,22 @@ it('says so if the QR payload does not fit a QR code', async () => {
   );
 });
 
-it('names the file and details the message', async () => {
+it('names the file after the number and the party', async () => {
+  const company = await openDocumentCompany([LOCAL_SALE]);
+
+  const { fileName } = await buildDocument(company, REQUEST);
+
+  expect(fileName).toBe('Invoice-142-Sharma.pdf');
+});
+
+it('summarises the invoice in the message', async () => {
   const company = await openDocumentCompany([E_INVOICE], {
     company: { upiId: 'test@example' },
   });
 
-  expect(await buildDocument(company, REQUEST)).toMatchObject({
-    fileName: 'Invoice-142-Sharma.pdf',
-    message: `*Test Traders*
+  const { message } = await buildDocument(company, REQUEST);
+
+  expect(message).toBe(`*Test Traders*
 Tax Invoice 142 dated 5-Apr-26
 Sharma
 
@@ -173,6 +181,5 @@ Sharma
 *Total: ₹1,180.00*
 
 e-Way Bill: 331001234567
-Pay by UPI: test@example`,
-  });
+Pay by UPI: test@example`);
 });

@@ -1,5 +1,5 @@
 import type { Paise } from '@lekhapal/workbook';
-import { formatRupees } from '../../accounting/money';
+import { formatBalance, formatRupees } from '../../accounting/money';
 import { formatQuantity } from '../../accounting/quantities';
 import type { VoucherItem } from '../../accounting/voucherDetail';
 import { getPaymentDetails } from '../../documents/printContext';
@@ -17,6 +17,10 @@ export function formatBold(text: string): string {
 
 export function formatAmountLine(label: string, amount: Paise): string {
   return `${label}: ${formatRupees(amount)}`;
+}
+
+export function formatBalanceLine(label: string, balance: Paise): string {
+  return `${label}: ${formatBalance(balance)}`;
 }
 
 export function formatTotalLine(

@@ -1,4 +1,4 @@
-import { formatBalance } from '../../accounting/money';
+import type { AgeingTotals } from '../../accounting/ageing';
 import type { CompanyContext } from '../companyContext';
 import {
   buildPartyOutstandingTable,
@@ -10,7 +10,6 @@ import {
 } from '../outstanding/outstandingText';
 import { getPartyOutstanding } from '../outstanding/partyOutstanding';
 import { getPartyWiseReport } from '../outstanding/partyWiseReport';
-import type { AgeingTotals } from '../../accounting/ageing';
 import { type DocumentContext, getDocumentContext } from './documentContext';
 import { assertPdfRowCount, requireFound } from './documentError';
 import type {
@@ -19,6 +18,7 @@ import type {
 } from './documentRequest';
 import {
   formatAmountLine,
+  formatBalanceLine,
   formatBold,
   formatMessageList,
   formatUpiLine,
@@ -35,7 +35,7 @@ function describeTotals(
     return [t('documents:message.noOutstanding')];
   }
   return [
-    formatBold(`${t('columns.total')}: ${formatBalance(amount)}`),
+    formatBold(formatBalanceLine(t('columns.total'), amount)),
     overdueAmount !== 0 &&
       formatAmountLine(t('documents:message.overdue'), Math.abs(overdueAmount)),
   ];

@@ -1,5 +1,4 @@
 import { isPartyRole } from '../../accounting/ledgerRoles';
-import { formatBalance } from '../../accounting/money';
 import { formatPeriod, type Period } from '../../accounting/periods';
 import type { LedgerPeriodBalance } from '../../database/books/balanceQueries';
 import { selectPartyNarrations } from '../../database/books/partyDocumentQueries';
@@ -17,6 +16,7 @@ import { requireFound } from './documentError';
 import type { PartyPeriodRequest } from './documentRequest';
 import {
   formatAmountLine,
+  formatBalanceLine,
   formatBold,
   formatMessage,
   type MessageParagraph,
@@ -52,16 +52,18 @@ export async function getPartyStatement(
     statement && isPartyRole(statement.balance.role) ? statement : null,
   );
   const { blocks } = await getPrintConfig(company);
-  const narrations = blocks.narration
-    ? await company.books.read(reader =>
-        selectPartyNarrations(reader, request.ledgerId, request.period),
-      )
-    : null;
+  if (!blocks.narration) {
+    return { balance, rows };
+  }
+  const narrations = await company.books.read(reader =>
+    selectPartyNarrations(reader, request.ledgerId, request.period),
+  );
   const partyRows = rows.map(row => ({
     ...row,
-    particulars: [row.particulars, narrations?.get(row.voucherId)]
-      .filter(Boolean)
-      .join(': '),
+    particulars:
+      [row.particulars, narrations?.get(row.voucherId)]
+        .filter(Boolean)
+        .join(': ') || null,
   }));
   return { balance, rows: partyRows };
 }
@@ -71,11 +73,11 @@ function describeBalance(
   balance: LedgerPeriodBalance,
 ): MessageParagraph {
   return [
-    `${t('columns.openingBalance')}: ${formatBalance(balance.openingBalance)}`,
+    formatBalanceLine(t('columns.openingBalance'), balance.openingBalance),
     formatAmountLine(t('columns.debit'), balance.debitTotal),
     formatAmountLine(t('columns.credit'), balance.creditTotal),
     formatBold(
-      `${t('columns.closingBalance')}: ${formatBalance(balance.closingBalance)}`,
+      formatBalanceLine(t('columns.closingBalance'), balance.closingBalance),
     ),
   ];
 }

@@ -1,5 +1,5 @@
 /** Print and Share PDF use the copy count of Print Config; a chat gets only the original. */
-export type CopySelection = 'configured' | 'original';
+type CopySelection = 'configured' | 'original';
 
 /** A document that is ready to preview, print, share or send. */
 export interface PreparedDocument {

@@ -31,13 +31,12 @@ export function prepareReportDocument(
   context: DocumentContext,
   table: ReportTable,
   summary: MessageParagraph[],
-  payableAmount: Paise = 0,
 ): PreparedDocument {
   const headings = getReportHeadings(table);
   return {
     fileName: buildFileName(headings, 'pdf'),
     message: formatMessage(context, [headings, ...summary]),
     isEmpty: table.rows.length === 0,
-    renderHtml: () => renderReportHtml(context, table, payableAmount),
+    renderHtml: () => renderReportHtml(context, table),
   };
 }

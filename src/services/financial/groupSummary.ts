@@ -27,7 +27,7 @@ import {
   readStockAssetNode,
 } from './stockNodes';
 
-export interface GroupSummaryRequest extends ReportRequest, BalanceViewOptions {
+interface GroupSummaryRequest extends ReportRequest, BalanceViewOptions {
   /** Without it, the summary is the tree of all groups. */
   groupId?: string;
   /** Defaults to `balanceSheet`. */

@@ -40,7 +40,7 @@ export interface RunningPage<Balance, Row> extends Page<Row, RowCursor> {
   balance: Balance | null;
 }
 
-export function hidesRows(filter: VoucherRowFilter): boolean {
+export function hasRowFilter(filter: VoucherRowFilter): boolean {
   return Boolean(filter.searchText || filter.voucherType);
 }
 
@@ -67,7 +67,7 @@ async function readRowPage<Row extends RunningRow>(
     limit: PAGE_ROW_COUNT + 1,
   });
   const rows = selectedRows.slice(0, PAGE_ROW_COUNT);
-  if (hidesRows(filter)) {
+  if (hasRowFilter(filter)) {
     const totals = await selectRunningTotals(
       reader,
       source,
@@ -96,7 +96,7 @@ async function readAllRows<Row extends RunningRow>(
     period: filter.period,
   });
   assignRunningBalances(rows, openingBalance, getChange);
-  if (!hidesRows(filter)) {
+  if (!hasRowFilter(filter)) {
     return rows;
   }
   const matchingRows = await selectVoucherRows(reader, source, filter);

@@ -17,7 +17,7 @@ import {
 } from './reportContext';
 import { readGroupNodesWithStock } from './stockNodes';
 
-export interface TrialBalanceRequest extends ReportRequest, BalanceViewOptions {
+interface TrialBalanceRequest extends ReportRequest, BalanceViewOptions {
   isLedgerWise?: boolean;
 }
 

@@ -1,4 +1,5 @@
 import type { LedgerMasterFilter } from '../../database/books/masterQueries';
+import { formatPercent } from '../../documents/printFormats';
 import type { ReportTable } from '../../documents/reportTable';
 import type { CompanyContext } from '../companyContext';
 import { formatMobileNumbers } from '../contacts/mobileNumberFormat';
@@ -69,7 +70,7 @@ export async function getItemMasterTable(
         item.name,
         item.groupName,
         item.hsn,
-        item.gstRate === null ? null : `${item.gstRate}%`,
+        formatPercent(item.gstRate),
         { kind: 'quantity', value: item.openingQuantity, unit: item.unit },
         { kind: 'amount', value: item.openingValue },
       ],

@@ -73,7 +73,7 @@ export function searchBillWiseReport(
 }
 
 /** Narrows the rows and totals to one slab. An index that `report.slabs` lacks narrows nothing. */
-export function narrowToSlab(
+export function filterBySlab(
   report: BillWiseReport,
   slabIndex: number | null,
 ): BillWiseReport {

@@ -4,7 +4,7 @@ import { parseIsoDate } from '../../accounting/dates';
 import { setMobileOverride } from '../contacts/ledgerContact';
 import { saveSlabBounds } from './ageingSlabs';
 import { getBillWiseReport, searchBillWiseReport } from './billWiseReport';
-import { getPartyGroups, sortOutstandingRows } from './outstandingReport';
+import { getPartyGroups } from './outstandingReport';
 import { getPartyWiseReport, searchPartyWiseReport } from './partyWiseReport';
 
 const RECEIVABLES = {
@@ -93,18 +93,6 @@ describe('party-wise report', () => {
 });
 
 describe('bill-wise report', () => {
-  it.each([
-    ['amount', ['S-3', 'S-1', 'S-2']],
-    ['age', ['S-1', 'S-3', 'S-2']],
-    ['name', ['S-3', 'S-1', 'S-2']],
-  ])('sorts by %s', async (sortKey, expected) => {
-    const { rows } = await getBillWiseReport(company, RECEIVABLES);
-
-    expect(
-      sortOutstandingRows(rows, sortKey).map(row => row.reference),
-    ).toEqual(expected);
-  });
-
   it.each(['s-3', 'Anand', '2000', '2,000.00', '1-Aug'])(
     'finds a bill by "%s"',
     async searchText => {

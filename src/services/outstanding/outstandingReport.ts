@@ -14,9 +14,6 @@ import {
 } from '../../database/books/groupQueries';
 import type { CompanyContext } from '../companyContext';
 
-export const OUTSTANDING_SORT_KEYS = ['amount', 'age', 'name'] as const;
-export type OutstandingSortKey = (typeof OUTSTANDING_SORT_KEYS)[number];
-
 /** The fields that the party-wise and the bill-wise rows share. */
 export interface OutstandingRow {
   ledgerId: string;
@@ -36,34 +33,6 @@ export interface OutstandingReport<Row> {
   slabs: AgeingSlab[];
   rows: Row[];
   totals: AgeingTotals;
-}
-
-type RowComparator = (first: OutstandingRow, second: OutstandingRow) => number;
-
-function compareText(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
-}
-
-const COMPARATORS: Record<OutstandingSortKey, RowComparator> = {
-  amount: (first, second) => Math.abs(second.amount) - Math.abs(first.amount),
-  age: (first, second) => second.age - first.age,
-  name: (first, second) =>
-    compareText(first.name.toLowerCase(), second.name.toLowerCase()),
-};
-
-/** Returns `rows` with the largest, the oldest or the alphabetically first at the start. */
-export function sortOutstandingRows<Row extends OutstandingRow>(
-  rows: readonly Row[],
-  sortKey: OutstandingSortKey,
-): Row[] {
-  const compareRows = COMPARATORS[sortKey];
-  return rows
-    .slice()
-    .sort(
-      (first, second) =>
-        compareRows(first, second) ||
-        compareText(first.ledgerId, second.ledgerId),
-    );
 }
 
 /** Ages one party's `bills`, and keeps those that match the filter's side and overdue option. */

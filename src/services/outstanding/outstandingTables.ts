@@ -32,7 +32,7 @@ const BILL_COLUMNS: ColumnName[] = [
 ];
 const NUMERIC_COLUMNS: ColumnName[] = ['age', 'outstanding'];
 
-function createColumns(i18n: I18n, names: ColumnName[]): Column[] {
+function createNamedColumns(i18n: I18n, names: ColumnName[]): Column[] {
   return names.map(name => ({
     heading: i18n.t(`outstanding:columns.${name}`),
     isNumeric: NUMERIC_COLUMNS.includes(name),
@@ -40,13 +40,13 @@ function createColumns(i18n: I18n, names: ColumnName[]): Column[] {
 }
 
 /** The side is stated once, by the balance cell of the same row or column. */
-function createAmountCell(amount: Paise): ReportCell {
+function createSlabCell(amount: Paise): ReportCell {
   return amount === 0 ? null : { kind: 'amount', value: Math.abs(amount) };
 }
 
 function createAgeingCells(totals: AgeingTotals): ReportCell[] {
   return [
-    ...totals.slabAmounts.map(createAmountCell),
+    ...totals.slabAmounts.map(createSlabCell),
     { kind: 'balance', value: totals.amount },
   ];
 }
@@ -99,7 +99,7 @@ function formatAsOfDate(i18n: I18n, asOfDate: EpochDay): string {
   return i18n.t('outstanding:asOf', { date: formatDate(asOfDate) });
 }
 
-function createSubtitles(
+function createFilterSubtitles(
   i18n: I18n,
   { filter, slabs, slabIndex, searchText }: OutstandingReport<unknown>,
   groupName?: string,
@@ -121,14 +121,14 @@ export function buildPartyWiseTable(
 ): ReportTable {
   return {
     title: i18n.t(`outstanding:sides.${report.filter.side}`),
-    subtitles: createSubtitles(i18n, report, groupName),
+    subtitles: createFilterSubtitles(i18n, report, groupName),
     columns: [
-      ...createColumns(i18n, ['party', 'mobile']),
+      ...createNamedColumns(i18n, ['party', 'mobile']),
       ...report.slabs.map(slab => ({
         heading: formatSlab(i18n, slab),
         isNumeric: true,
       })),
-      ...createColumns(i18n, ['outstanding']),
+      ...createNamedColumns(i18n, ['outstanding']),
     ],
     rows: report.rows.map(row => ({
       cells: [
@@ -156,10 +156,10 @@ export function buildBillWiseTable(
   report: BillWiseReport,
   groupName?: string,
 ): ReportTable {
-  const columns = createColumns(i18n, ['party', ...BILL_COLUMNS]);
+  const columns = createNamedColumns(i18n, ['party', ...BILL_COLUMNS]);
   return {
     title: i18n.t(`outstanding:billWiseTitle.${report.filter.side}`),
-    subtitles: createSubtitles(i18n, report, groupName),
+    subtitles: createFilterSubtitles(i18n, report, groupName),
     columns,
     rows: report.rows.map(row => ({
       cells: [formatPartyName(i18n, row), ...createBillCells(i18n, row)],
@@ -181,7 +181,7 @@ export function buildPartyOutstandingTable(
   return {
     title: i18n.t('outstanding:title'),
     subtitles: [outstanding.name, formatAsOfDate(i18n, outstanding.asOfDate)],
-    columns: createColumns(i18n, BILL_COLUMNS),
+    columns: createNamedColumns(i18n, BILL_COLUMNS),
     rows: outstanding.bills.map(bill => ({
       cells: createBillCells(i18n, bill),
     })),

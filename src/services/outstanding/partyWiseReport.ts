@@ -24,8 +24,8 @@ import {
   ageMatchingBills,
   type OutstandingReport,
   type OutstandingRow,
-  sortOutstandingRows,
 } from './outstandingReport';
+import { sortOutstandingRows } from './outstandingSort';
 
 export interface OutstandingParty extends OutstandingRow, PartyAgeing {
   /** The first effective number, in E.164 format. */

@@ -5,7 +5,7 @@ import { parseIsoDate } from '../../accounting/dates';
 import { generateBooks } from '../../demo/generateBooks';
 import { getItemBalances } from './itemBalances';
 
-function moveBolts(date, type, quantity, amount, stockEffect = {}) {
+function createBoltVoucher(date, type, quantity, amount, stockEffect = {}) {
   return {
     date,
     type,
@@ -26,9 +26,9 @@ async function getClosingStock(journal, date) {
 describe('average cost', () => {
   it('averages over the year to date, not at each sale', async () => {
     const vouchers = [
-      moveBolts('2026-04-01', 'purchase', 10, 100),
-      moveBolts('2026-04-02', 'sales', 10, 500),
-      moveBolts('2026-04-03', 'purchase', 10, 200),
+      createBoltVoucher('2026-04-01', 'purchase', 10, 100),
+      createBoltVoucher('2026-04-02', 'sales', 10, 500),
+      createBoltVoucher('2026-04-03', 'purchase', 10, 200),
     ];
 
     expect(await getClosingStock({ vouchers }, '2026-04-03')).toEqual([
@@ -50,10 +50,10 @@ describe('average cost', () => {
       const journal = {
         items: { Bolt: { openingQuantity: 10, openingValue: 100 } },
         vouchers: [
-          moveBolts('2023-05-01', 'purchase', 10, 200),
-          moveBolts('2024-03-31', 'sales', 18, 900),
-          moveBolts('2025-06-01', 'purchase', 8, 320),
-          moveBolts('2025-07-01', 'sales', 5, 300),
+          createBoltVoucher('2023-05-01', 'purchase', 10, 200),
+          createBoltVoucher('2024-03-31', 'sales', 18, 900),
+          createBoltVoucher('2025-06-01', 'purchase', 8, 320),
+          createBoltVoucher('2025-07-01', 'sales', 5, 300),
         ],
       };
 
@@ -66,8 +66,8 @@ describe('average cost', () => {
     ['a sales return reduces outward', 'creditNote', [12, 120]],
   ])('%s', async (_name, type, expected) => {
     const vouchers = [
-      moveBolts('2026-04-01', 'purchase', 10, 100),
-      moveBolts('2026-04-02', type, 2, 40),
+      createBoltVoucher('2026-04-01', 'purchase', 10, 100),
+      createBoltVoucher('2026-04-02', type, 2, 40),
     ];
 
     expect(await getClosingStock({ vouchers }, '2026-04-02')).toEqual(expected);
@@ -75,8 +75,8 @@ describe('average cost', () => {
 
   it('moves the delivered quantity, not the billed one', async () => {
     const vouchers = [
-      moveBolts('2026-04-01', 'purchase', 20, 200),
-      moveBolts('2026-04-02', 'sales', 10, 1000, {
+      createBoltVoucher('2026-04-01', 'purchase', 20, 200),
+      createBoltVoucher('2026-04-02', 'sales', 10, 1000, {
         direction: 'out',
         stockQuantity: 11,
         stockValue: 1000,
@@ -87,7 +87,7 @@ describe('average cost', () => {
   });
 
   it('goes negative for a sale with nothing in stock', async () => {
-    const vouchers = [moveBolts('2026-04-02', 'sales', 22, 2200)];
+    const vouchers = [createBoltVoucher('2026-04-02', 'sales', 22, 2200)];
 
     expect(await getClosingStock({ vouchers }, '2026-04-02')).toEqual([-22, 0]);
   });
@@ -112,7 +112,10 @@ describe('average cost', () => {
 
   it('ignores a cancelled voucher', async () => {
     const vouchers = [
-      { ...moveBolts('2026-04-02', 'purchase', 5, 50), cancelled: true },
+      {
+        ...createBoltVoucher('2026-04-02', 'purchase', 5, 50),
+        cancelled: true,
+      },
     ];
 
     expect(await getClosingStock({ vouchers }, '2026-04-02')).toEqual([0, 0]);
@@ -127,19 +130,21 @@ describe('average cost', () => {
     async (date, expected) => {
       // A purchase against the note moves no quantity, and replaces the note's rate of 120.
       const vouchers = [
-        moveBolts('2026-04-01', 'stock', 100, 12000, { direction: 'in' }),
-        moveBolts('2026-04-02', 'purchase', 50, 6250, {
+        createBoltVoucher('2026-04-01', 'stock', 100, 12000, {
+          direction: 'in',
+        }),
+        createBoltVoucher('2026-04-02', 'purchase', 50, 6250, {
           direction: 'in',
           stockQuantity: 0,
           stockValue: 250,
         }),
-        moveBolts('2026-04-03', 'sales', 15, 2250),
-        moveBolts('2026-04-04', 'stock', 5, 600, {
+        createBoltVoucher('2026-04-03', 'sales', 15, 2250),
+        createBoltVoucher('2026-04-04', 'stock', 5, 600, {
           direction: 'in',
           stockQuantity: -5,
           stockValue: -600,
         }),
-        moveBolts('2026-04-05', 'purchase', 47, 6345, {
+        createBoltVoucher('2026-04-05', 'purchase', 47, 6345, {
           direction: 'in',
           stockQuantity: 0,
           stockValue: 705,
@@ -153,8 +158,8 @@ describe('average cost', () => {
 
 describe("Tally's own stock value", () => {
   const vouchers = [
-    moveBolts('2026-04-01', 'purchase', 10, 100),
-    moveBolts('2027-06-01', 'sales', 5, 90),
+    createBoltVoucher('2026-04-01', 'purchase', 10, 100),
+    createBoltVoucher('2027-06-01', 'sales', 5, 90),
   ];
 
   it.each([
@@ -177,8 +182,8 @@ describe("Tally's own stock value", () => {
     const journal = {
       vouchers: [
         vouchers[0],
-        moveBolts('2026-05-01', 'purchase', 10, 300),
-        moveBolts('2026-05-01', 'sales', 10, 400),
+        createBoltVoucher('2026-05-01', 'purchase', 10, 300),
+        createBoltVoucher('2026-05-01', 'sales', 10, 400),
       ],
       stockBalances: [
         { item: 'Bolt', date: '2026-04-30', quantity: 10, value: 130 },

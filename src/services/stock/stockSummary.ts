@@ -1,4 +1,5 @@
 import type { Paise } from '@lekhapal/workbook';
+import { groupBy } from '../../accounting/groupBy';
 import { sumBy } from '../../accounting/money';
 import {
   type ItemBalance,
@@ -10,7 +11,7 @@ import type { ReportRequest } from '../financial/reportContext';
 import { filterByText } from '../search/textFilter';
 import { readItemBalances, readStockGroupTotals } from './itemBalances';
 
-export interface StockSummaryRequest extends ReportRequest {
+interface StockSummaryRequest extends ReportRequest {
   /** Without it, the summary starts at the top level. */
   groupName?: string;
   /** Lists every level with its items, for a document, in which nothing can be opened. */
@@ -41,32 +42,18 @@ interface StockGroupNode extends StockGroupBalance {
 /** Stands for the top level. No stock group has an empty name. */
 const ROOT_NAME = '';
 
-function groupByParent<Child>(
-  children: Child[],
-  getParentName: (child: Child) => string | null,
-): Map<string, Child[]> {
-  const childrenByParent = new Map<string, Child[]>();
-  for (const child of children) {
-    const parentName = getParentName(child) ?? ROOT_NAME;
-    const siblings = childrenByParent.get(parentName) ?? [];
-    siblings.push(child);
-    childrenByParent.set(parentName, siblings);
-  }
-  return childrenByParent;
-}
-
 /** Leaves out the subgroups that have no items. */
 async function readGroupTree(
   reader: SqlReader,
   { period, groupName = ROOT_NAME }: StockSummaryRequest,
 ): Promise<StockGroupNode> {
-  const totalsByGroup = groupByParent(
+  const totalsByGroup = groupBy(
     await readStockGroupTotals(reader, period.to),
-    total => total.groupName,
+    total => total.groupName ?? ROOT_NAME,
   );
-  const groupsByParent = groupByParent(
+  const groupsByParent = groupBy(
     await selectStockGroups(reader),
-    group => group.parentName,
+    group => group.parentName ?? ROOT_NAME,
   );
 
   function createNode(name: string): StockGroupNode {
@@ -102,7 +89,7 @@ async function readTreeRows(
     period.to,
     isExpanded ? {} : { groupName: groupName ?? null },
   );
-  const itemsByGroup = groupByParent(items, item => item.groupName);
+  const itemsByGroup = groupBy(items, item => item.groupName ?? ROOT_NAME);
 
   function listRows(node: StockGroupNode, depth: number): StockSummaryRow[] {
     const groupRows = node.subgroups.flatMap(subgroup => [
