@@ -34,7 +34,7 @@ export function parseSingleNumber(texts: string[]): string | null {
     : null;
 }
 
-export function getLinkedNumber(
+function getLinkedNumber(
   account: AccountContext,
   chatId: string,
 ): Promise<string | null> {
