@@ -192,6 +192,18 @@ describe('a later export', () => {
     expect(fixture.getSheets()['Entries 2026-06']).toHaveLength(3);
   });
 
+  it('restores a cell that was edited by hand with --replace', async () => {
+    const expectedBooks = fixture.getDriveBooks();
+    fixture
+      .getFile()
+      .sheets.find(sheet => sheet.title === 'Entries 2026-06').rows[1][2] =
+      '12,50';
+
+    await fixture.exportBooks(['--replace']);
+
+    expect(fixture.getDriveBooks()).toEqual(expectedBooks);
+  });
+
   it("keeps the owner's own sheet", async () => {
     addOwnerSheet(5);
     editJuneSale({ narration: 'Edited' });

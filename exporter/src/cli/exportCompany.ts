@@ -22,7 +22,7 @@ export function reportWarning(
 
 /** Signs in to Google if needed, so call it before a long read. */
 export async function openDestination(
-  { output, xml, replace }: ExportOptions,
+  { output, xml, replace = false }: ExportOptions,
   dependencies: ExporterDependencies,
 ): Promise<Destination> {
   if (output) {
@@ -34,7 +34,8 @@ export async function openDestination(
   const google = await connectToGoogle(dependencies);
   return workbook =>
     writeDriveWorkbook(google, workbook, {
-      canReplace: !xml || Boolean(replace),
+      canReplace: !xml || replace,
+      rewritesAll: replace,
       reportProgress: message =>
         dependencies.logger.info(`${workbook.company.name}: ${message}`),
     });

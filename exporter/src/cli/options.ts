@@ -105,9 +105,11 @@ function createCommand(logger: Logger): Command {
         'read files exported from Tally instead of a running Tally',
       ).conflicts(['watch', 'tallyUrl']),
     )
-    .option(
-      '--replace',
-      'replace the workbook in Drive with data that may be incomplete, such as --xml',
+    .addOption(
+      new Option(
+        '--replace',
+        'rewrite the whole workbook in Drive, even with data that may be incomplete',
+      ).conflicts('watch'),
     )
     .option(
       '--output <file>',

@@ -34,6 +34,8 @@ import {
 
 interface DriveWriteOptions {
   canReplace: boolean;
+  /** Writes unchanged sheets too, which undoes edits made by hand. */
+  rewritesAll: boolean;
   reportProgress(message: string): void;
 }
 
@@ -169,7 +171,9 @@ export async function writeDriveWorkbook(
   const stored = existingFile
     ? await readStoredWorkbook(google, existingFile.id)
     : { grids: [] };
-  const changedTitles = findChangedTitles(workbook, stored);
+  const changedTitles = options.rewritesAll
+    ? workbook.manifestRows.map(row => row.sheet)
+    : findChangedTitles(workbook, stored);
   checkSheetLimits(workbook.sheets, changedTitles, stored.grids);
   const file =
     existingFile ?? (await createWorkbookFile(google, workbook.company));

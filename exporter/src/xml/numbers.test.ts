@@ -24,7 +24,7 @@ it.each([
   '-',
   '.',
   '$100.00 @ ₹80/$',
-  '99999999999999999',
+  '500 Dr',
 ])('refuses the amount %s', text => {
   expect(parseRupees(text)).toBeUndefined();
 });

@@ -1,24 +1,20 @@
-import { type Paise, PAISE_PER_RUPEE } from '@lekhapal/workbook';
+import {
+  type Paise,
+  PAISE_PER_RUPEE,
+  parseDecimalText,
+} from '@lekhapal/workbook';
 import Big from 'big.js';
 import { negateAmount } from '../../../src/accounting/money';
 import { createValueError, findChild, type XmlElement } from './element';
 
-/** A comma must be a group separator, so `12,50` does not match. */
-const UNSIGNED_NUMBER_PATTERN =
-  /^(\d{1,13}|\d{1,3}(,\d{2,3}){0,4},\d{3}|(?=\.))(\.\d{1,20})?$/;
-const MINUS_SIGN_PATTERN = /^(-|\(-\))\s*/;
-/** Tally writes `?` for a rupee sign that the encoding lacks. */
-const RUPEE_SYMBOL_PATTERN = /(I?₹|Rs\.?|INR|\?) ?/;
+/** Tally writes the rupee sign as `I₹`, or as `?` in an encoding that lacks it. */
+const RUPEE_SYMBOL_PATTERN = /I₹|\?/;
 const CURRENCY_SYMBOL_PATTERN = /[^\d\s.,()-]+\.?/;
 
-/** Parses `1,23,456.50`, `-5` or `(-)5`. */
+/** Parses `1,23,456.50`, `-5` or `(-)5`. The workbook's `Dr` and `Cr` are refused, because Tally's signs are the reverse. */
 export function parseNumber(text: string): number | undefined {
-  const unsignedText = text.trim().replace(MINUS_SIGN_PATTERN, '');
-  if (!UNSIGNED_NUMBER_PATTERN.test(unsignedText)) {
-    return undefined;
-  }
-  const magnitude = Number(unsignedText.replaceAll(',', ''));
-  return unsignedText === text.trim() ? magnitude : 0 - magnitude;
+  const value = /[cd]r/i.test(text) ? NaN : parseDecimalText(text);
+  return Number.isFinite(value) ? value : undefined;
 }
 
 /** Parses an amount in the base currency, which follows the `=` of `-$448.44 @ ₹82.99/$ = -₹37216.04`. */

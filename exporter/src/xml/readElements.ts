@@ -31,7 +31,7 @@ function sanitizeChunk(chunk: string): string {
     .replace(CONTROL_CHARACTER_PATTERN, '');
 }
 
-function normalizeText(text: string): string {
+function cleanFieldText(text: string): string {
   return EMPTY_VALUE_PATTERN.test(text.trim())
     ? ''
     : text.replace(CONTROL_CHARACTER_PATTERN, '').trim();
@@ -81,12 +81,12 @@ function createParser(
     if (!element) {
       return;
     }
-    element.text = normalizeText(element.text);
+    element.text = cleanFieldText(element.text);
     const parent = openElements.at(-1);
     if (parent && (element.text !== '' || element.children.length > 0)) {
       parent.children.push(element);
     } else if (!parent && !isCounterOrEmpty(element)) {
-      element.attributes.NAME &&= normalizeText(element.attributes.NAME);
+      element.attributes.NAME &&= cleanFieldText(element.attributes.NAME);
       handlers[element.tag](element);
     }
   });
