@@ -1,7 +1,20 @@
 import type { EpochDay, Paise, VoucherType } from '@lekhapal/workbook';
 import { getNumberOrder } from '../../accounting/numberOrder';
+import { listYearLabels } from '../../accounting/numerals';
 import type { SqlReader } from '../../platform/sqlite';
-import { selectRows, sql, type SqlFragment } from '../sqlFragment';
+import {
+  joinConditions,
+  selectRows,
+  sql,
+  type SqlFragment,
+} from '../sqlFragment';
+
+export interface NameTerms {
+  /** A name must contain every one. */
+  numerals: readonly string[];
+  /** The names that contain the most of this non-empty list come first. */
+  fragments: readonly string[];
+}
 
 export interface NameMatch {
   /** The ledger id or the item id. */
@@ -33,35 +46,36 @@ function buildScore(fragments: readonly string[]): SqlFragment {
     .reduce((sum, term) => sql`${sum} + ${term}`);
 }
 
-/** Returns the ledgers whose names contain the most of the non-empty list `fragments`. */
+function buildCandidateClauses(
+  { numerals, fragments }: NameTerms,
+  limit: number,
+): SqlFragment {
+  return sql`WHERE ${joinConditions(numerals.map(numeral => sql`instr(name, ${numeral}) > 0`))}
+    ORDER BY ${buildScore(fragments)} DESC, length(name) LIMIT ${limit}`;
+}
+
 export function selectLedgerCandidates(
   reader: SqlReader,
-  fragments: readonly string[],
+  terms: NameTerms,
   limit: number,
 ): Promise<NameMatch[]> {
   return selectRows(
     reader,
-    sql`SELECT id, name,
-        (SELECT name FROM ledger_groups WHERE group_key = candidate.group_key) AS groupName
-      FROM (
-        SELECT ledger_id AS id, name, group_key, ${buildScore(fragments)} AS score
-        FROM ledgers ORDER BY score DESC, length(name) LIMIT ${limit}
-      ) AS candidate
-      WHERE score > 0
-      ORDER BY score DESC, length(name)`,
+    sql`SELECT ledger_id AS id, name,
+        (SELECT name FROM ledger_groups WHERE group_key = ledgers.group_key) AS groupName
+      FROM ledgers ${buildCandidateClauses(terms, limit)}`,
   );
 }
 
-/** Returns the items whose names contain the most of the non-empty list `fragments`. */
 export function selectItemCandidates(
   reader: SqlReader,
-  fragments: readonly string[],
+  terms: NameTerms,
   limit: number,
 ): Promise<NameMatch[]> {
   return selectRows(
     reader,
-    sql`SELECT item_id AS id, name, group_name AS groupName FROM stock_items
-      ORDER BY ${buildScore(fragments)} DESC, length(name) LIMIT ${limit}`,
+    sql`SELECT item_id AS id, name, group_name AS groupName
+      FROM stock_items ${buildCandidateClauses(terms, limit)}`,
   );
 }
 
@@ -91,24 +105,31 @@ export function selectVouchersByNumber(
 }
 
 /**
- * Returns the newest vouchers whose number contains each of `digitRuns` as a whole integer: `142`
- * matches `INV/0142` and not `1420`. The scan reads only the index on date and `number_order`.
+ * True if the number contains `numeral` as whole integers, and not only in its financial year:
+ * `26` matches `INV/026` and `26-27/26`, but neither `260` nor `26-27/9`.
  */
-export function selectVouchersByDigitRuns(
+function buildNumeralCondition(numeral: string): SqlFragment {
+  const key = getNumberOrder(numeral);
+  const hasNoYearLabel = joinConditions(
+    listYearLabels(numeral).map(
+      label => sql`instr(number_order, ${getNumberOrder(label)}) = 0`,
+    ),
+  );
+  const occursTwice = sql`number_order GLOB ${`*${key}*${key}*`}`;
+  // The first condition follows from the last, and rejects most rows much faster.
+  return sql`instr(number_order, ${key}) > 0
+    AND (${hasNoYearLabel} OR ${occursTwice})
+    AND ' ' || number_order GLOB ${`*[^0-9]${key}*`}`;
+}
+
+/** Returns the newest vouchers whose number has every one of `numerals`. The scan reads only an index. */
+export function selectVouchersByNumerals(
   reader: SqlReader,
-  digitRuns: readonly string[],
+  numerals: readonly string[],
   limit: number,
 ): Promise<VoucherMatch[]> {
-  // `instr` rejects most rows much faster than GLOB, and the last run is the most selective.
-  const condition = digitRuns
-    .map(getNumberOrder)
-    .map(
-      key =>
-        sql`instr(number_order, ${key}) > 0 AND ' ' || number_order GLOB ${`*[^0-9]${key}*`}`,
-    )
-    .reduceRight((conjunction, term) => sql`${conjunction} AND ${term}`);
   return selectVoucherMatches(
     reader,
-    sql`WHERE ${condition} ORDER BY date DESC LIMIT ${limit}`,
+    sql`WHERE ${joinConditions(numerals.map(buildNumeralCondition))} ORDER BY date DESC LIMIT ${limit}`,
   );
 }

@@ -43,6 +43,14 @@ function appendUndottedText(text: string): string {
   return text.includes('.') ? `${text} ${text.replace(/\. ?/g, '')}` : text;
 }
 
+/** A letter that `text` lacks costs at least one edit. Counting them is much faster than a failed Fuse match. */
+function canMatchWord(text: string, word: string, threshold: number): boolean {
+  const missingLetters = Array.from(word).filter(
+    letter => !text.includes(letter),
+  );
+  return missingLetters.length <= threshold * word.length;
+}
+
 /**
  * Returns the values whose text approximately contains every word, best first. Among equally good
  * ones, those that start with the first word come first.
@@ -53,13 +61,19 @@ export function rankCandidates<Value>(
 ): Value[] {
   const query = { $and: words.map(text => ({ text })) };
   const getPrefixRank = ({ text }: Candidate<Value>): number =>
-    Number(text.toLowerCase().startsWith(words[0]));
+    Number(text.startsWith(words[0]));
   const orderedCandidates = candidates
-    .slice()
+    .map(({ text, value }) => ({
+      text: appendUndottedText(text.toLowerCase()),
+      value,
+    }))
     .sort((first, second) => getPrefixRank(second) - getPrefixRank(first));
   for (const threshold of ERROR_THRESHOLDS) {
-    const results = new Fuse(orderedCandidates, {
-      keys: [{ name: 'text', getFn: ({ text }) => appendUndottedText(text) }],
+    const possibleMatches = orderedCandidates.filter(({ text }) =>
+      words.every(word => canMatchWord(text, word, threshold)),
+    );
+    const results = new Fuse(possibleMatches, {
+      keys: ['text'],
       threshold,
       ignoreLocation: true,
       ignoreFieldNorm: true,

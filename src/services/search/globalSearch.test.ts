@@ -81,6 +81,31 @@ it.each([
   );
 });
 
+it.each([
+  ['26', 'SE/26-27/#', 26],
+  ['27', 'SE/26-27/#', 27],
+  ['27', '#/2026-27', 27],
+  ['sales 26', 'SE/26-27/#', 26],
+  ['26-27/26', 'SE/26-27/#', 26],
+])(
+  'finds only one invoice for %j in the series %s',
+  async (searchText, series, expectedSerial) => {
+    const vouchers = Array.from({ length: 100 }, (_, serial) =>
+      createVoucher('sales', '2026-05-01', series.replace('#', serial)),
+    );
+    const books = buildBooks({
+      ledgers: { 'R.K. Agencies': 'Sundry Debtors' },
+      vouchers,
+    });
+
+    const hits = await searchCompany(await openTestCompany(books), searchText);
+
+    expect(hits.map(hit => hit.number)).toEqual([
+      series.replace('#', expectedSerial),
+    ]);
+  },
+);
+
 it.each(['zzzzzz', '_', '[*', '\\', 'x'.repeat(100), '9/'.repeat(50)])(
   'finds nothing for %j',
   async searchText => {

@@ -1,4 +1,5 @@
 import type { i18n as I18n } from 'i18next';
+import { findNumerals } from '../../accounting/numerals';
 import {
   type NameMatch,
   selectItemCandidates,
@@ -64,15 +65,16 @@ async function findNames(
   words: string[],
 ): Promise<SearchHit[]> {
   const fragments = getSearchFragments(words);
+  const terms = { numerals: findNumerals(words.join(' ')), fragments };
   const candidates = [
     ...createReportCandidates(i18n),
     ...createNameCandidates(
       'ledger',
-      await selectLedgerCandidates(reader, fragments, MAX_CANDIDATE_COUNT),
+      await selectLedgerCandidates(reader, terms, MAX_CANDIDATE_COUNT),
     ),
     ...createNameCandidates(
       'item',
-      await selectItemCandidates(reader, fragments, MAX_CANDIDATE_COUNT),
+      await selectItemCandidates(reader, terms, MAX_CANDIDATE_COUNT),
     ),
   ].filter(({ text }) =>
     fragments.some(fragment => text.toLowerCase().includes(fragment)),

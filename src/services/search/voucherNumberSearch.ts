@@ -1,5 +1,6 @@
+import { findNumerals } from '../../accounting/numerals';
 import {
-  selectVouchersByDigitRuns,
+  selectVouchersByNumerals,
   selectVouchersByNumber,
   type VoucherMatch,
 } from '../../database/books/searchQueries';
@@ -11,7 +12,7 @@ async function readCandidates(
   words: string[],
 ): Promise<VoucherMatch[]> {
   const text = words.join(' ');
-  const digitRuns = text.match(/\d+/g);
+  const numerals = findNumerals(text);
   const exactMatches = await selectVouchersByNumber(
     reader,
     text,
@@ -21,19 +22,15 @@ async function readCandidates(
   const isCompleteNumber = exactMatches.length > 0 && /\D/.test(text);
   // `credit note 12` ends with a voucher number, whereas `12 mm bolt` is a name.
   const endsWithNumber = /\d\S*$/.test(text);
-  if (!digitRuns || isCompleteNumber || !endsWithNumber) {
+  if (isCompleteNumber || !endsWithNumber) {
     return exactMatches;
   }
   const matches = exactMatches.concat(
-    await selectVouchersByDigitRuns(reader, digitRuns, MAX_CANDIDATE_COUNT),
+    await selectVouchersByNumerals(reader, numerals, MAX_CANDIDATE_COUNT),
   );
   const matchesById = new Map(matches.map(match => [match.id, match]));
-  // Digits in the middle of a number are often its financial year.
-  const getSuffixRank = ({ number }: VoucherMatch): number =>
-    Number(number.endsWith(digitRuns[digitRuns.length - 1]));
   return Array.from(matchesById.values()).sort(
-    (first, second) =>
-      getSuffixRank(second) - getSuffixRank(first) || second.date - first.date,
+    (first, second) => second.date - first.date,
   );
 }
 
