@@ -10,6 +10,9 @@ export interface GstAmounts {
   cessAmount: Paise;
 }
 
+/** Tally can round each tax to the rupee. */
+export const MAX_ROUNDING_DIFFERENCE = PAISE_PER_RUPEE;
+
 /** Rounds half away from zero. Adding 0 turns negative zero into zero. */
 export function roundToPaise(paise: Big): Paise {
   return paise.round(0, Big.roundHalfUp).toNumber() + 0;

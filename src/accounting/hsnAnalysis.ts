@@ -1,7 +1,12 @@
 import type { Paise } from '@lekhapal/workbook';
 import Big from 'big.js';
-import { getTaxAmount, type GstAmounts, roundToPaise } from './gst';
-import { PAISE_PER_RUPEE, sumBy } from './money';
+import {
+  getTaxAmount,
+  type GstAmounts,
+  MAX_ROUNDING_DIFFERENCE,
+  roundToPaise,
+} from './gst';
+import { sumBy } from './money';
 
 export interface TaxableLine {
   hsn?: string | null;
@@ -21,9 +26,6 @@ interface HsnGroup {
   gstRate: number | null;
   amount: Paise;
 }
-
-/** Tally can round each tax to the rupee. */
-const MAX_ROUNDING_DIFFERENCE = PAISE_PER_RUPEE;
 
 function sumValues(values: number[]): number {
   return sumBy(values, value => value);

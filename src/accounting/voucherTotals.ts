@@ -5,6 +5,7 @@ import type {
   Voucher,
   VoucherType,
 } from '@lekhapal/workbook';
+import { getApportionedAmount } from './apportionedCharges';
 import type { GstAmounts } from './gst';
 import type { TaxableLine } from './hsnAnalysis';
 import { isCashOrBankRole, isPartyRole, type LedgerRole } from './ledgerRoles';
@@ -16,6 +17,8 @@ export interface LedgerClassification {
 }
 
 export type LedgerLookup = (ledgerId: string) => LedgerClassification;
+
+type ItemRateLookup = (itemId: string) => number | null;
 
 /** Amounts are positive for an ordinary voucher of any type. Only invoice types have GST amounts. */
 export interface VoucherTotals extends GstAmounts {
@@ -137,17 +140,21 @@ export function getInvoiceEntryKind(
     : 'untaxedCharge';
 }
 
-/**
- * The taxable value is the items, the sales or purchase entries beyond them, and the taxed charges.
- * A voucher with none of those, such as a bill for an expense, is taxed on its other charges.
- */
-function getInvoiceTotals(
+interface InvoiceEntrySummary {
+  sums: Record<InvoiceEntryKind | 'tradeDiscount', Paise>;
+  /** The services and charges that have a GST rate. */
+  ratedLines: TaxableLine[];
+  /** The amounts that the taxable value leaves out, unless the tax shows otherwise. */
+  excludedAmounts: Paise[];
+}
+
+function summarizeInvoiceEntries(
   voucher: Voucher,
   getLedger: LedgerLookup,
   mainLedgerId: string | null,
-): VoucherTotals {
+): InvoiceEntrySummary {
   const sign = MAIN_LEDGER_SIGNS[voucher.type];
-  const sums: Record<InvoiceEntryKind | 'tradeDiscount', Paise> = {
+  const sums = {
     settlement: 0,
     trade: 0,
     tradeDiscount: 0,
@@ -159,25 +166,66 @@ function getInvoiceTotals(
     igst: 0,
     cess: 0,
   };
+  const ratedLines: TaxableLine[] = [];
+  const excludedAmounts: Paise[] = [];
   for (const entry of voucher.entries) {
     const ledger = getLedger(entry.ledgerId);
     const kind = getInvoiceEntryKind(entry, ledger, voucher.type, mainLedgerId);
     const amount = -sign * entry.amount;
     sums[kind === 'trade' && amount < 0 ? 'tradeDiscount' : kind] += amount;
+    if (entry.gstRate && (kind === 'trade' || kind === 'taxedCharge')) {
+      ratedLines.push({ gstRate: entry.gstRate, amount });
+    } else if (kind === 'untaxedCharge') {
+      excludedAmounts.push(amount);
+    } else if (kind === 'trade' && amount < 0) {
+      excludedAmounts.push(-amount);
+    }
   }
+  return { sums, ratedLines, excludedAmounts };
+}
+
+/**
+ * The taxable value is the items, the sales or purchase entries beyond them, and the taxed charges.
+ * A voucher with none of those, such as a bill for an expense, is taxed on its other charges. The tax
+ * shows if another charge was taxed too, or a trade discount was given after tax.
+ */
+function getInvoiceTotals(
+  voucher: Voucher,
+  getLedger: LedgerLookup,
+  getItemGstRate: ItemRateLookup,
+  mainLedgerId: string | null,
+): VoucherTotals {
+  const { sums, ratedLines, excludedAmounts } = summarizeInvoiceEntries(
+    voucher,
+    getLedger,
+    mainLedgerId,
+  );
+  const itemLines: TaxableLine[] = voucher.inventoryLines.map(line => ({
+    amount: line.amount,
+    gstRate: line.gstRate ?? getItemGstRate(line.itemId),
+  }));
   // Items exceed the trade entries when some are posted to another ledger, such as a fixed asset.
-  const itemAmount = sumBy(voucher.inventoryLines, line => line.amount);
+  const itemAmount = sumBy(itemLines, line => line.amount);
   const taxableAmount =
     Math.max(sums.trade, itemAmount) + sums.tradeDiscount + sums.taxedCharge;
-  return {
+  const totals = {
     mainLedgerId,
     totalAmount: negateAmount(sums.settlement),
-    taxableAmount: taxableAmount === 0 ? sums.untaxedCharge : taxableAmount,
+    taxableAmount,
     cgstAmount: sums.cgst,
     sgstAmount: sums.sgst,
     igstAmount: sums.igst,
     cessAmount: sums.cess,
   };
+  totals.taxableAmount +=
+    taxableAmount === 0
+      ? sums.untaxedCharge
+      : getApportionedAmount(
+          excludedAmounts,
+          itemLines.concat(ratedLines),
+          totals,
+        );
+  return totals;
 }
 
 /** A stock journal lists one value twice, as consumption and as production. */
@@ -216,13 +264,14 @@ export function createUntaxedTotals(
 export function getVoucherTotals(
   voucher: Voucher,
   getLedger: LedgerLookup,
+  getItemGstRate: ItemRateLookup,
 ): VoucherTotals {
   const mainLedgerId = findMainLedgerId(voucher, getLedger);
   if (voucher.cancelled) {
     return createUntaxedTotals(mainLedgerId, 0);
   }
   if (isInvoiceType(voucher.type)) {
-    return getInvoiceTotals(voucher, getLedger, mainLedgerId);
+    return getInvoiceTotals(voucher, getLedger, getItemGstRate, mainLedgerId);
   }
   return createUntaxedTotals(
     mainLedgerId,

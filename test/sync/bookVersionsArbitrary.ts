@@ -110,6 +110,7 @@ function createMasterEditArbitrary({ company, stockItems }) {
       fc.record({
         name: nameArbitrary,
         openingValue: amountArbitrary,
+        gstRate: fc.constantFrom(undefined, 5, 18),
         groupName: fc.constantFrom(undefined, 'Wires'),
       }),
     ),

@@ -19,19 +19,20 @@ function findInvalidatedLedgerKeys(
     .map(stored => stored.key);
 }
 
-function findDeletedItemKeys(
+/** Returns the items that were deleted, or whose GST rate changed. */
+function findInvalidatedItemKeys(
   storedIndex: MasterIndex,
   index: MasterIndex,
 ): number[] {
   return Array.from(storedIndex.items.values())
-    .filter(stored => !index.items.has(stored.id))
+    .filter(stored => index.items.get(stored.id)?.gstRate !== stored.gstRate)
     .map(stored => stored.key);
 }
 
 /**
  * Returns the sections to read although their digest is unchanged:
  * - those that refer to a deleted master, for which the parser then reports the rows;
- * - those whose stored voucher totals depend on a ledger's old role or tax type;
+ * - those whose stored voucher totals depend on an old role, tax type or GST rate;
  * - those that hold one of `addedVoucherIds`, which has either moved or is a duplicate.
  */
 export async function findDependentSectionNames(
@@ -42,7 +43,7 @@ export async function findDependentSectionNames(
 ): Promise<Set<string>> {
   const names = await selectPartitionsOfVouchers(reader, addedVoucherIds);
   const ledgerKeys = findInvalidatedLedgerKeys(storedIndex, index);
-  const itemKeys = findDeletedItemKeys(storedIndex, index);
+  const itemKeys = findInvalidatedItemKeys(storedIndex, index);
   if (ledgerKeys.length > 0 || itemKeys.length > 0) {
     names.push(
       BALANCES_SECTION_NAME,

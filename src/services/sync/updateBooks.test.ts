@@ -89,6 +89,27 @@ it('recomputes voucher totals when a ledger gets a tax type', async () => {
   expect(rows).toEqual([{ igst_amount: 18_00 }]);
 });
 
+it("recomputes voucher totals when an item's GST rate changes", async () => {
+  const sale = {
+    ...MAY,
+    entries: { Sharma: 1298, Sales: -1000, Freight: -100, IGST: -198 },
+    items: [{ item: 'Bolt', quantity: 10, rate: 100 }],
+  };
+  const syncItemRate = gstRate =>
+    syncExport(
+      company,
+      buildSalesBooks([sale], { items: { Bolt: { gstRate } } }),
+    );
+  await syncItemRate(5);
+
+  await syncItemRate(18);
+
+  const rows = await company.books.read(reader =>
+    reader.query('SELECT taxable_amount FROM voucher_daily_totals'),
+  );
+  expect(rows).toEqual([{ taxable_amount: 1100_00 }]);
+});
+
 it('rejects the deletion of a ledger that unchanged vouchers still use', async () => {
   const books = buildSalesBooks(THREE_SALES);
   books.ledgers = books.ledgers.filter(ledger => ledger.id !== 'Sales');

@@ -1,5 +1,6 @@
 import type { Masters, TaxType } from '@lekhapal/workbook';
 import { getGroupRole, type LedgerRole } from '../../../accounting/ledgerRoles';
+import { findTaxType } from '../../../accounting/taxTypes';
 import type { SqlReader } from '../../../platform/sqlite';
 
 export interface IndexedMaster {
@@ -12,11 +13,15 @@ export interface IndexedLedger extends IndexedMaster {
   taxType: TaxType | null;
 }
 
+interface IndexedItem extends IndexedMaster {
+  gstRate: number | null;
+}
+
 /** The fields of the masters that a stored voucher depends on, by workbook id. */
 export interface MasterIndex {
   groups: ReadonlyMap<string, IndexedMaster>;
   ledgers: ReadonlyMap<string, IndexedLedger>;
-  items: ReadonlyMap<string, IndexedMaster>;
+  items: ReadonlyMap<string, IndexedItem>;
 }
 
 export const EMPTY_MASTER_INDEX: MasterIndex = {
@@ -52,8 +57,8 @@ export async function selectMasterIndex(
   const ledgers = await reader.query<IndexedLedger>(
     'SELECT ledger_id AS id, ledger_key AS key, role, tax_type AS taxType FROM ledgers',
   );
-  const items = await reader.query<IndexedMaster>(
-    'SELECT item_id AS id, item_key AS key FROM stock_items',
+  const items = await reader.query<IndexedItem>(
+    'SELECT item_id AS id, item_key AS key, gst_rate AS gstRate FROM stock_items',
   );
   return {
     groups: indexById(groups),
@@ -84,15 +89,25 @@ export function buildMasterIndex(
   return {
     groups: indexById(groups.map(({ id }) => ({ id, key: getGroupKey(id) }))),
     ledgers: indexById<IndexedLedger>(
-      ledgers.map(({ id, groupId, taxType }) => ({
-        id,
-        key: getLedgerKey(id),
-        role: groupId
+      ledgers.map(({ id, name, groupId, taxType }) => {
+        const role = groupId
           ? getGroupRole(getMaster(groupsById, groupId), groupsById)
-          : 'profitAndLoss',
-        taxType: taxType ?? null,
+          : 'profitAndLoss';
+        const defaultTaxType = role === 'tax' ? findTaxType(name) : undefined;
+        return {
+          id,
+          key: getLedgerKey(id),
+          role,
+          taxType: taxType ?? defaultTaxType ?? null,
+        };
+      }),
+    ),
+    items: indexById(
+      stockItems.map(({ id, gstRate = null }) => ({
+        id,
+        key: getItemKey(id),
+        gstRate,
       })),
     ),
-    items: indexById(stockItems.map(({ id }) => ({ id, key: getItemKey(id) }))),
   };
 }

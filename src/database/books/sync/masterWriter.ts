@@ -58,7 +58,7 @@ function writeLedgers(
     'pan',
   ];
   const rows = ledgers.map(ledger => {
-    const { key, role } = getMaster(index.ledgers, ledger.id);
+    const { key, role, taxType } = getMaster(index.ledgers, ledger.id);
     const { groupId } = ledger;
     return [
       key,
@@ -69,7 +69,7 @@ function writeLedgers(
       groupId ? getMaster(groupsById, groupId).nature : 'liability',
       ledger.openingBalance,
       ledger.creditDays ?? null,
-      ledger.taxType ?? null,
+      taxType,
       ledger.mobileNumbers.join(','),
       ledger.gstin ?? null,
       ledger.address ?? null,

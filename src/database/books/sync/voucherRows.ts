@@ -46,10 +46,14 @@ export const VOUCHER_COLUMNS = [
 function getVoucherValues(
   voucher: Voucher,
   partitionName: string,
-  { ledgers }: MasterIndex,
+  { ledgers, items }: MasterIndex,
 ): SqlRow {
   const { partyLedgerId } = voucher;
-  const totals = getVoucherTotals(voucher, id => getMaster(ledgers, id));
+  const totals = getVoucherTotals(
+    voucher,
+    id => getMaster(ledgers, id),
+    id => getMaster(items, id).gstRate,
+  );
   return [
     partitionName,
     voucher.date,
