@@ -10,7 +10,7 @@ import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAppDispatch } from '../useStore';
 
-export interface CompanyDownload {
+interface CompanyDownload {
   /** The failure of the latest download. */
   failure: SyncFailure | null;
   startDownload(): void;

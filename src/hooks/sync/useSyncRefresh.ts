@@ -8,7 +8,7 @@ import { useAction } from '../useAction';
 import { useCompany } from '../useCompany';
 import { useAppDispatch } from '../useStore';
 
-export interface SyncRefresh {
+interface SyncRefresh {
   isRefreshing: boolean;
   startRefresh(): void;
 }

@@ -81,6 +81,14 @@ describe("deleting an account's data", () => {
     expect(await listFirstAccountStores()).toEqual([]);
   });
 
+  it('also deletes the cached files of shared reports', async () => {
+    await dependencies.fileCache.writeCsvFile('Sharma.csv', '700');
+
+    await deleteAccountData(firstCompany.account);
+
+    expect(dependencies.fileCache.files.size).toBe(0);
+  });
+
   it('also deletes what a running sync writes', async () => {
     await Promise.all([
       syncExport(firstCompany, buildSalesBooks(EDITED_SALES), 'download'),

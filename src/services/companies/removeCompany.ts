@@ -1,6 +1,6 @@
 import { deleteWorkbook } from '../../database/account/workbookQueries';
 import type { AccountContext } from '../accountContext';
-import { setActiveFile } from '../sync/booksFiles';
+import { deleteBooksFiles } from '../sync/booksFiles';
 import { clearSyncNotification } from '../sync/syncNotification';
 
 /** Deletes a workbook's books and sync log from the phone. The firm's POS bills and overrides stay. */
@@ -9,7 +9,7 @@ export function removeCompany(
   workbookId: string,
 ): Promise<void> {
   return account.getSyncMutex(workbookId).runExclusive(async () => {
-    await setActiveFile(account, workbookId, null);
+    await deleteBooksFiles(account, workbookId);
     await account.database.write(writer => deleteWorkbook(writer, workbookId));
     await clearSyncNotification(account, workbookId);
   });

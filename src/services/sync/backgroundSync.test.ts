@@ -5,6 +5,7 @@ import {
   THREE_SALES,
 } from '../../../test/sync/salesBooks';
 import { setUpSyncedCompany } from '../../../test/sync/setUpSyncedCompany';
+import { removeCompany } from '../companies/removeCompany';
 import { createRuntime } from '../runtime';
 import { closeSession } from '../session/closeSession';
 import { runBackgroundSync } from './backgroundSync';
@@ -43,6 +44,30 @@ it('goes on to the next company after one fails', async () => {
   expect(fixture.google.requests[0].status).toBe(404);
   expect(await getPartyBalance(fixture.company)).toBe(750);
 });
+
+it.each([
+  ['is being synced', 1],
+  ['is next', 0],
+])(
+  'leaves no notification for a company that is removed while it %s',
+  async (_state, companyIndex) => {
+    const companies = [
+      fixture.company,
+      await fixture.downloadBooks(buildSalesBooks(THREE_SALES)),
+    ];
+    const { workbookId } = companies[companyIndex];
+    fixture.google.files.deleteFile(workbookId);
+    let removal;
+    fixture.google.setInterceptor(() => {
+      removal ??= removeCompany(fixture.account, workbookId);
+    });
+
+    await runBackgroundSync(fixture.account.runtime);
+    await removal;
+
+    expect(getNotifications().size).toBe(0);
+  },
+);
 
 it('does not retry a temporary failure', async () => {
   fixture.google.setInterceptor(() => 'serverError');

@@ -1,18 +1,28 @@
 import {
   type DownloadedWorkbook,
+  selectDatabaseFileName,
   selectDownloadedWorkbooks,
 } from '../../database/account/workbookQueries';
 import type { AccountContext } from '../accountContext';
 import { logError } from '../logError';
 import type { AppRuntime } from '../runtime';
 import { getSignedInAccount } from '../session/storedSession';
-import { restoreLanguage } from '../settings/language';
 import { syncCompany } from './syncCompany';
 import { getSyncFailure, isTemporaryFailure } from './syncFailure';
 import { notifySyncFailure } from './syncNotification';
 
-async function isSignedIn(account: AccountContext): Promise<boolean> {
-  return (await getSignedInAccount(account.runtime)) === account;
+/** False once the owner has signed out or removed the company, which can happen while the task runs. */
+async function isWorkbookInUse(
+  account: AccountContext,
+  { workbookId }: DownloadedWorkbook,
+): Promise<boolean> {
+  if ((await getSignedInAccount(account.runtime)) !== account) {
+    return false;
+  }
+  const fileName = await account.database.read(reader =>
+    selectDatabaseFileName(reader, workbookId),
+  );
+  return fileName !== null;
 }
 
 async function syncOrNotify(
@@ -23,7 +33,10 @@ async function syncOrNotify(
     await syncCompany(account, workbook.workbookId, { trigger: 'background' });
   } catch (error) {
     const failure = getSyncFailure(error);
-    if (!isTemporaryFailure(failure) && (await isSignedIn(account))) {
+    if (
+      !isTemporaryFailure(failure) &&
+      (await isWorkbookInUse(account, workbook))
+    ) {
       await notifySyncFailure(account, workbook, failure);
     }
   }
@@ -35,7 +48,7 @@ async function syncAllCompanies(account: AccountContext): Promise<void> {
   workbooks.sort((first, second) => first.lastSyncedAt - second.lastSyncedAt);
   for (const workbook of workbooks) {
     const isSyncing = account.getSyncMutex(workbook.workbookId).isLocked();
-    if (!isSyncing && (await isSignedIn(account))) {
+    if (!isSyncing && (await isWorkbookInUse(account, workbook))) {
       await syncOrNotify(account, workbook);
     }
   }
@@ -44,7 +57,6 @@ async function syncAllCompanies(account: AccountContext): Promise<void> {
 /** The 15-minute task. Never rejects, because a rejected headless task never finishes. */
 export async function runBackgroundSync(runtime: AppRuntime): Promise<void> {
   try {
-    await restoreLanguage(runtime);
     const account = await getSignedInAccount(runtime);
     if (account !== null) {
       await syncAllCompanies(account);

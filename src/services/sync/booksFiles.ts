@@ -1,7 +1,9 @@
 import {
+  type DownloadedWorkbook,
   selectDatabaseFileName,
   selectWorkbookIds,
   updateDatabaseFileName,
+  updateWorkbook,
 } from '../../database/account/workbookQueries';
 import type { AccountContext } from '../accountContext';
 
@@ -32,17 +34,35 @@ export async function deleteInactiveFiles(
   return inactiveFileNames;
 }
 
-/** Makes reports read `fileName`, or no file if it is null, and deletes the previous file. */
-export async function setActiveFile(
+async function discardPreviousFile(
   account: AccountContext,
   workbookId: string,
-  fileName: string | null,
 ): Promise<void> {
-  await account.database.write(writer =>
-    updateDatabaseFileName(writer, workbookId, fileName),
-  );
   await account.getBooksDatabase(workbookId).close();
   await deleteInactiveFiles(account, workbookId);
+}
+
+/** Lists `workbook` and makes reports read `fileName`, in one transaction. */
+export async function activateBooksFile(
+  account: AccountContext,
+  workbook: DownloadedWorkbook,
+  fileName: string,
+): Promise<void> {
+  await account.database.write(async writer => {
+    await updateWorkbook(writer, workbook);
+    await updateDatabaseFileName(writer, workbook.workbookId, fileName);
+  });
+  await discardPreviousFile(account, workbook.workbookId);
+}
+
+export async function deleteBooksFiles(
+  account: AccountContext,
+  workbookId: string,
+): Promise<void> {
+  await account.database.write(writer =>
+    updateDatabaseFileName(writer, workbookId, null),
+  );
+  await discardPreviousFile(account, workbookId);
 }
 
 /** Calls `operation` for each workbook that can have files, after any sync of it has finished. */

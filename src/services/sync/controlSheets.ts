@@ -1,6 +1,8 @@
 import {
   classifySheetTitle,
+  type Company,
   type ExportStatus,
+  parseCompany,
   parseExportStatus,
   type SheetKind,
   type WorkbookSheets,
@@ -14,6 +16,7 @@ import type { WorkbookSource } from './workbookSource';
 export interface ControlSheets {
   sheets: WorkbookSheets;
   exportStatus: ExportStatus;
+  companyIdentity: Pick<Company, 'companyId' | 'name' | 'booksFrom'>;
   /** Reads Company again, and throws an `ExportChangedError` if another export has started. */
   assertUnchanged(): Promise<void>;
 }
@@ -42,9 +45,11 @@ export async function readControlSheets(
   if (exportStatus.exportState === 'writing') {
     throw new SyncError({ kind: 'exportInProgress' });
   }
+  const { companyId, name, booksFrom } = parseCompany(sheets, false);
   return {
     sheets,
     exportStatus,
+    companyIdentity: { companyId, name, booksFrom },
     async assertUnchanged() {
       const { revision, exportState } = parseExportStatus(
         await downloadSheets(source, companyGrids),

@@ -2,7 +2,7 @@ import type { i18n as I18n } from 'i18next';
 import { describeWorkbookIssue } from './describeWorkbookIssue';
 import type { SyncFailure } from './syncFailure';
 
-export interface FailureDescription {
+interface FailureDescription {
   title: string;
   /** What the owner can do about it. */
   advice: string;

@@ -9,7 +9,7 @@ import { insertVouchers } from '../../database/books/sync/voucherWriter';
 import { createDatabase } from '../../database/database';
 import type { SqlWriter } from '../../platform/sqlite';
 import type { AccountContext } from '../accountContext';
-import { deleteInactiveFiles, setActiveFile } from './booksFiles';
+import { activateBooksFile, deleteInactiveFiles } from './booksFiles';
 import { SectionReader } from './sectionReader';
 import type { SyncAttempt } from './syncAttempt';
 
@@ -54,7 +54,12 @@ export async function importBooks(
     const voucherCount = await database
       .write(writer => writeBooks(writer, attempt))
       .finally(database.close);
-    await setActiveFile(account, workbookId, fileName);
+    const lastSyncedAt = account.runtime.dependencies.clock.getTimestamp();
+    await activateBooksFile(
+      account,
+      { ...attempt.control.companyIdentity, workbookId, lastSyncedAt },
+      fileName,
+    );
     return voucherCount;
   } catch (error) {
     await deleteInactiveFiles(account, workbookId);

@@ -1,9 +1,11 @@
 import { WorkbookError } from '@lekhapal/workbook';
 import { isApiError } from '../../api/apiError';
+import { selectCompany } from '../../database/books/companyQueries';
 import {
   selectCheckpoint,
   type SyncCheckpoint,
 } from '../../database/books/sync/checkpoint';
+import type { Database } from '../../database/database';
 import type { AccountContext } from '../accountContext';
 import { ExportChangedError, readControlSheets } from './controlSheets';
 import { importBooks } from './importBooks';
@@ -30,13 +32,22 @@ export interface SyncOptions {
   onProgress?(fraction: number): void;
 }
 
+/** Another company's books need an import, which changes the books and the listed company together. */
+async function isSameCompany(
+  books: Database,
+  { control }: SyncAttempt,
+): Promise<boolean> {
+  const { companyId } = await books.read(selectCompany);
+  return companyId === control.companyIdentity.companyId;
+}
+
 async function updateOrImportBooks(
   account: AccountContext,
   attempt: SyncAttempt,
   checkpoint: SyncCheckpoint | null,
 ): Promise<SyncSuccess> {
-  if (checkpoint !== null) {
-    const books = account.getBooksDatabase(attempt.source.workbookId);
+  const books = account.getBooksDatabase(attempt.source.workbookId);
+  if (checkpoint !== null && (await isSameCompany(books, attempt))) {
     try {
       const counts = await updateBooks(books, attempt, checkpoint);
       return { status: 'updated', ...counts };

@@ -172,3 +172,36 @@ describe('after a crash during an import', () => {
     expect(await getPartyBalance(company)).toBe(750);
   });
 });
+
+describe("a workbook that now holds another company's books", () => {
+  const OTHER_BOOKS = buildSalesBooks(EDITED_SALES, {
+    company: { companyId: 'mehta', name: 'Mehta Steel' },
+  });
+
+  it('is never listed under the previous company, whichever write fails', async () => {
+    const company = await openTestCompany(OLD_BOOKS, { sqlite });
+
+    for (
+      let allowedCount = 0;
+      (await getPartyBalance(company)) === 700;
+      allowedCount++
+    ) {
+      fillDiskAfter(sqlite, allowedCount);
+      await expect(syncExport(company, OTHER_BOOKS)).rejects.toThrow(
+        'diskFull',
+      );
+    }
+
+    expect(await listFirms(company.account)).toMatchObject([
+      { companyId: 'mehta' },
+    ]);
+  });
+
+  it('is left to the foreground, which switches the open screens with it', async () => {
+    const company = await openTestCompany(OLD_BOOKS);
+
+    await expect(
+      syncExport(company, OTHER_BOOKS, 'background'),
+    ).rejects.toHaveProperty('failure.kind', 'needsForeground');
+  });
+});

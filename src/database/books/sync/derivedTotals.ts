@@ -3,7 +3,7 @@ import type { SqlWriter } from '../../../platform/sqlite';
 import { buildKeyCondition, type KeySelection } from '../../keyFilter';
 
 /** The derived rows that a write can have made wrong. */
-export interface StaleTotals {
+interface StaleTotals {
   ledgerKeys: KeySelection;
   itemKeys: KeySelection;
   /** Totals before this date are still right. */
