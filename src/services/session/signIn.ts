@@ -1,6 +1,7 @@
-import { isApiError } from '../../api/apiError';
+import { ApiError, isApiError } from '../../api/apiError';
 import { GOOGLE_SCOPES } from '../../platform/signIn';
 import { saveLicence } from '../licence/cachedLicence';
+import { logError } from '../logError';
 import type { AppRuntime } from '../runtime';
 import { saveSession, SESSION_TOKEN_KEY } from './storedSession';
 
@@ -26,6 +27,9 @@ async function openSession(runtime: AppRuntime): Promise<SignInOutcome> {
 }
 
 function classifyFailure(error: unknown): SignInFailure {
+  if (!(error instanceof ApiError)) {
+    logError('Sign-in', error);
+  }
   if (isApiError(error, 'offline')) {
     return 'offline';
   }
