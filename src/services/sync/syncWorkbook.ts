@@ -25,12 +25,15 @@ async function recordSuccess(
   const books = account.getBooksDatabase(workbookId);
   const { companyId, name, booksFrom } = await books.read(selectCompany);
   const company = { workbookId, companyId };
-  // Only an import or a deletion can break the link of a POS bill.
-  const canBreakLinks =
-    outcome.status === 'imported' || outcome.deletedCount > 0;
+  // Only an import or a deletion can break the link of a POS bill. Pull to refresh also repairs the
+  // links after a sync that ended between its two transactions.
+  const canHaveBrokenLinks =
+    outcome.status === 'imported' ||
+    outcome.deletedCount > 0 ||
+    trigger === 'manual';
   await linkBillsToTally(
     getCompanyContext(account, company),
-    canBreakLinks ? 'all' : 'unlinked',
+    canHaveBrokenLinks ? 'all' : 'unlinked',
   );
   await account.database.write(async writer => {
     await updateWorkbook(writer, {

@@ -1,9 +1,15 @@
+import { buildDocumentBooks } from '../../../test/documents/documentBooks';
 import { createMemorySqlite } from '../../../test/fakes/nodeSqlite';
 import {
   openTestAccount,
   openTestCompany,
   TEST_WORKBOOK_ID,
 } from '../../../test/openTestCompany';
+import {
+  ENTERED_BILL,
+  saveTestBill,
+  syncVouchers,
+} from '../../../test/pos/posBills';
 import { dumpBooks } from '../../../test/sync/dumpBooks';
 import {
   buildSalesBooks,
@@ -14,9 +20,11 @@ import {
 import { syncExport } from '../../../test/sync/syncSheets';
 import { listFirms } from '../companies/firms';
 import { getCompanyContext } from '../companyContext';
+import { getBill } from '../pos/storedBills';
 import { deleteOrphanedFiles } from './booksFiles';
 import { getSyncStatus } from './syncStatus';
 
+const DISK_FULL_MESSAGE = 'database or disk is full (code 13 SQLITE_FULL)';
 const OLD_BOOKS = buildSalesBooks(THREE_SALES);
 const NEW_BOOKS = buildSalesBooks(EDITED_SALES, {
   items: { Bolt: { openingQuantity: 1, openingValue: 10 } },
@@ -49,7 +57,7 @@ function fillDiskAfter(sqlite, allowedWriteCount) {
   let writeCount = 0;
   sqlite.beforeWrite = sql => {
     if (sql !== 'ROLLBACK' && writeCount++ >= allowedWriteCount) {
-      throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+      throw new Error(DISK_FULL_MESSAGE);
     }
   };
 }
@@ -118,6 +126,21 @@ describe.each(['manual', 'download'])('a %s sync on a full disk', trigger => {
 
     expect(await getPartyBalance(company)).toBe(750);
   });
+});
+
+it('unlinks a POS bill on pull to refresh if the sync that deleted its voucher could not', async () => {
+  const company = await openTestCompany(buildDocumentBooks([]), { sqlite });
+  const { billId } = await saveTestBill(company);
+  await syncVouchers(company, [ENTERED_BILL]);
+  sqlite.beforeWrite = sql =>
+    sql.includes('UPDATE pos_bills') &&
+    Promise.reject(new Error(DISK_FULL_MESSAGE));
+  await expect(syncVouchers(company, [])).rejects.toThrow('diskFull');
+  sqlite.beforeWrite = null;
+
+  await syncVouchers(company, []);
+
+  expect(await getBill(company, billId)).toHaveProperty('status', 'saved');
 });
 
 it('deletes the file of a failed import', async () => {
