@@ -15,7 +15,7 @@ export interface TaxableLine {
   amount: Paise;
 }
 
-export interface HsnRow extends GstAmounts {
+interface HsnRow extends GstAmounts {
   hsn: string;
   /** CGST and SGST are each charged at half of it. */
   gstRate: number;

@@ -1,12 +1,12 @@
 import type { Paise } from '@lekhapal/workbook';
 import type { TaxableLine } from './hsnAnalysis';
-import { negateAmount, sumBy } from './money';
-import type { VoucherDetail } from './voucherDetail';
 import {
   getInvoiceEntryKind,
   type InvoiceEntryKind,
-  MAIN_LEDGER_SIGNS,
-} from './voucherTotals';
+} from './invoiceEntryKinds';
+import { MAIN_LEDGER_SIGNS } from './mainLedger';
+import { negateAmount, sumBy } from './money';
+import type { VoucherDetail } from './voucherDetail';
 
 /** A service, charge, tax or round-off that an invoice prints. A deduction is negative. */
 export interface InvoiceLedgerLine extends TaxableLine {

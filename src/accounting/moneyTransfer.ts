@@ -1,12 +1,12 @@
 import type { Paise } from '@lekhapal/workbook';
 import { isCashOrBankRole } from './ledgerRoles';
+import { MAIN_LEDGER_SIGNS } from './mainLedger';
 import { sumBy } from './money';
 import {
   getLedgerPostings,
   type LedgerPosting,
   type VoucherDetail,
 } from './voucherDetail';
-import { MAIN_LEDGER_SIGNS } from './voucherTotals';
 
 export interface MoneyTransfer {
   /** The ledgers paid or received from, and deductions such as TDS. */

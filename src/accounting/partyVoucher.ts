@@ -1,3 +1,4 @@
+import { getInvoiceEntryKind } from './invoiceEntryKinds';
 import { isCashOrBankRole, isPartyRole } from './ledgerRoles';
 import { negateAmount, sumBy } from './money';
 import {
@@ -7,11 +8,7 @@ import {
   type VoucherEntry,
   type VoucherLedger,
 } from './voucherDetail';
-import {
-  createUntaxedTotals,
-  getInvoiceEntryKind,
-  isInvoiceType,
-} from './voucherTotals';
+import { createUntaxedTotals, isInvoiceType } from './voucherTotals';
 
 const OTHER_CHARGES: VoucherLedger = {
   ledgerId: '',

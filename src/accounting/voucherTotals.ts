@@ -1,22 +1,16 @@
-import type {
-  Entry,
-  Paise,
-  TaxType,
-  Voucher,
-  VoucherType,
-} from '@lekhapal/workbook';
+import type { Entry, Paise, Voucher, VoucherType } from '@lekhapal/workbook';
 import { getApportionedAmount } from './apportionedCharges';
 import type { GstAmounts } from './gst';
 import type { TaxableLine } from './hsnAnalysis';
-import { isCashOrBankRole, isPartyRole, type LedgerRole } from './ledgerRoles';
-import { negateAmount, PAISE_PER_RUPEE, sumBy } from './money';
+import {
+  getInvoiceEntryKind,
+  type InvoiceEntryKind,
+  type LedgerClassification,
+} from './invoiceEntryKinds';
+import { findMainLedgerId, MAIN_LEDGER_SIGNS } from './mainLedger';
+import { negateAmount, sumBy } from './money';
 
-export interface LedgerClassification {
-  role: LedgerRole;
-  taxType?: TaxType | null;
-}
-
-export type LedgerLookup = (ledgerId: string) => LedgerClassification;
+type LedgerLookup = (ledgerId: string) => LedgerClassification;
 
 type ItemRateLookup = (itemId: string) => number | null;
 
@@ -26,32 +20,6 @@ export interface VoucherTotals extends GstAmounts {
   mainLedgerId: string | null;
   totalAmount: Paise;
 }
-
-/**
- * What an entry of an invoice stands for. `settlement` is an amount owed or paid by the party,
- * `trade` is on a sales or purchase ledger, and `adjustment` is round-off, TDS, TCS or an amount
- * paid on the party's behalf.
- */
-export type InvoiceEntryKind =
-  | 'settlement'
-  | 'trade'
-  | 'taxedCharge'
-  | 'untaxedCharge'
-  | 'adjustment'
-  | TaxType;
-
-/** The sign of the main ledger's entries in an ordinary voucher of each type. */
-export const MAIN_LEDGER_SIGNS: Record<VoucherType, 1 | -1> = {
-  sales: 1,
-  debitNote: 1,
-  payment: 1,
-  journal: 1,
-  contra: 1,
-  stock: 1,
-  purchase: -1,
-  creditNote: -1,
-  receipt: -1,
-};
 
 export type InvoiceType = 'sales' | 'purchase' | 'creditNote' | 'debitNote';
 
@@ -71,73 +39,6 @@ function sumEntriesByLedger(entries: Entry[]): Map<string, Paise> {
     amounts.set(ledgerId, (amounts.get(ledgerId) ?? 0) + amount);
   }
   return amounts;
-}
-
-/** `partyLedgerId` is only a hint, because on a receipt it is often the bank. */
-function getMainLedgerRank(
-  role: LedgerRole,
-  isOnMainSide: boolean,
-  isNamedParty: boolean,
-): number {
-  if (!isOnMainSide) {
-    return isPartyRole(role) ? 2 : 0;
-  }
-  if (isPartyRole(role)) {
-    return isNamedParty ? 6 : 5;
-  }
-  if (isNamedParty) {
-    return 4;
-  }
-  return isCashOrBankRole(role) ? 3 : 1;
-}
-
-/** Returns the first of the ledgers with the highest rank. */
-function findMainLedgerId(
-  voucher: Voucher,
-  getLedger: LedgerLookup,
-): string | null {
-  const sign = MAIN_LEDGER_SIGNS[voucher.type];
-  let mainLedgerId = voucher.partyLedgerId ?? null;
-  let highestRank = -1;
-  for (const { ledgerId, amount } of voucher.entries) {
-    const rank = getMainLedgerRank(
-      getLedger(ledgerId).role,
-      amount * sign >= 0,
-      ledgerId === voucher.partyLedgerId,
-    );
-    if (rank > highestRank) {
-      mainLedgerId = ledgerId;
-      highestRank = rank;
-    }
-  }
-  return mainLedgerId;
-}
-
-export function getInvoiceEntryKind(
-  entry: TaxableLine & { ledgerId: string },
-  { role, taxType }: LedgerClassification,
-  voucherType: VoucherType,
-  mainLedgerId: string | null,
-): InvoiceEntryKind {
-  if (entry.ledgerId === mainLedgerId) {
-    return 'settlement';
-  }
-  if (taxType) {
-    return taxType;
-  }
-  if (role === 'sales' || role === 'purchase') {
-    return 'trade';
-  }
-  if (isPartyRole(role) || isCashOrBankRole(role)) {
-    const isOnMainSide = entry.amount * MAIN_LEDGER_SIGNS[voucherType] > 0;
-    return isOnMainSide ? 'settlement' : 'adjustment';
-  }
-  if (entry.hsn || entry.gstRate) {
-    return 'taxedCharge';
-  }
-  return role === 'tax' || Math.abs(entry.amount) < PAISE_PER_RUPEE
-    ? 'adjustment'
-    : 'untaxedCharge';
 }
 
 interface InvoiceEntrySummary {

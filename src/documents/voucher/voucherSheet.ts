@@ -1,5 +1,6 @@
 import { formatAmountInWords } from '../../accounting/amountInWords';
 import { formatDate } from '../../accounting/dates';
+import { MAIN_LEDGER_SIGNS } from '../../accounting/mainLedger';
 import {
   getMoneyTransfer,
   type MoneyTransfer,
@@ -9,7 +10,6 @@ import {
   getVoucherParties,
   type VoucherDetail,
 } from '../../accounting/voucherDetail';
-import { MAIN_LEDGER_SIGNS } from '../../accounting/voucherTotals';
 import { buildFields } from '../fieldView';
 import { renderSheet, type Sheet, type SheetTemplate } from '../page';
 import type { PrintContext } from '../printContext';
