@@ -7,14 +7,19 @@ export { parseDecimalText } from './cells/decimalText';
 export { PAISE_PER_RUPEE } from './cells/numberCodecs';
 export * from './driveFile';
 export { MAX_ERROR_COUNT, WorkbookError, type WorkbookIssue } from './issues';
-export { LIMITS } from './limits';
+export { assertGridSizesWithinLimits, LIMITS } from './limits';
 export { parseMobileCell, parseTypedMobileNumber } from './mobileNumbers';
 export { parseBalances } from './parse/balances';
 export { parseCompany, parseExportStatus } from './parse/company';
-export { assertGridSizesWithinLimits, getWorkbookLayout } from './parse/layout';
+export { getWorkbookLayout } from './parse/layout';
 export { parseManifest } from './parse/manifest';
 export { getKnownIds, parseMasters } from './parse/masters';
 export { parsePartition } from './parse/partition';
+export {
+  type PartitionChunk,
+  PartitionSplitter,
+  type SheetPage,
+} from './parse/partitionSplitter';
 export { parseWorkbook, parseWorkbookJson } from './parse/workbook';
 export {
   findPredefinedGroup,
@@ -30,11 +35,7 @@ export {
   serializeManifest,
   serializeMasters,
 } from './serialize/books';
-export {
-  getPartitionName,
-  groupVouchersByPartition,
-  serializePartition,
-} from './serialize/partitions';
+export { getPartitionName, serializePartition } from './serialize/partitions';
 export { classifySheetTitle, type SheetKind } from './sheets/titles';
 export { getDefaultStockEffect } from './stockEffect';
 export * from './types';

@@ -1,4 +1,5 @@
 import { LIMITS, serializeBooks } from '@lekhapal/workbook';
+import { buildEditedSheets } from '../../../test/builders/handMadeWorkbook';
 import { buildBooks } from '../../../test/builders/buildBooks';
 import {
   openTestAccount,
@@ -111,6 +112,19 @@ it('reports progress that only increases', async () => {
 
   expect(fractions.length).toBeGreaterThan(THREE_SALES.length);
   expect(fractions).toEqual([...new Set(fractions)].sort());
+});
+
+it('lists the errors of the masters with those of a partition', async () => {
+  const sheets = buildEditedSheets({
+    Ledgers: { openingBalance: '12,50' },
+    Vouchers: { date: '31/04/2026' },
+  });
+
+  const result = syncTestSheets(await openTestAccount(), sheets);
+
+  await expect(result).rejects.toMatchObject({
+    failure: { issues: [{ sheet: 'Ledgers' }, { sheet: 'Vouchers' }] },
+  });
 });
 
 it('lists the errors of several partitions at once', async () => {

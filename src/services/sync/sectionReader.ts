@@ -1,11 +1,13 @@
 import {
   type Balances,
+  type KnownIds,
   type Masters,
   MAX_ERROR_COUNT,
   parseBalances,
   parseCompany,
   parseMasters,
   parsePartition,
+  type PartitionChunk,
   PROFIT_AND_LOSS_LEDGER_NAME,
   WorkbookError,
   type WorkbookIssue,
@@ -22,6 +24,7 @@ import {
   buildVoucherRows,
   type VoucherRows,
 } from '../../database/books/sync/voucherRows';
+import { forEachPartitionChunk } from './partitionChunks';
 import {
   BALANCES_SECTION_NAME,
   MASTERS_SECTION_NAME,
@@ -35,6 +38,13 @@ const MAX_STORED_WARNING_COUNT = 50;
 /** The rest of the progress bar stands for building indexes and totals. */
 const READ_PROGRESS_SHARE = 0.85;
 
+/** Accepts every id, so that other sections can be checked although the masters are invalid. */
+const UNCHECKED_IDS: KnownIds = {
+  ledgerIds: { has: () => true },
+  itemIds: { has: () => true },
+};
+
+/** Receives a whole partition, or each chunk of an oversized one. */
 type PartitionHandler = (
   partitionName: string,
   vouchers: VoucherRows[],
@@ -54,10 +64,7 @@ function addProfitAndLossLedger(masters: Masters): Masters {
   return { ...masters, ledgers: masters.ledgers.concat(ledger) };
 }
 
-/**
- * Downloads and validates sections. It hands each partition to `handlePartition` and keeps no
- * vouchers, so memory is bounded by the largest partition or request.
- */
+/** Downloads and validates sections. It hands the vouchers to `handlePartition` and keeps none. */
 export class SectionReader {
   /** The stored masters until their section has been read. */
   index: MasterIndex;
@@ -65,6 +72,8 @@ export class SectionReader {
   private readonly handlePartition: PartitionHandler;
   private readonly states = new Map<string, SectionState>();
   private readonly seenVoucherIds = new Set<string>();
+  private readonly errors: WorkbookIssue[] = [];
+  private hasInvalidMasters = false;
   private masters: Masters | null = null;
   private balances: Balances | null = null;
 
@@ -82,27 +91,35 @@ export class SectionReader {
     return this.states.has(sectionName);
   }
 
-  /** Goes on after an invalid partition, so that one `WorkbookError` lists the errors of several. */
+  /**
+   * Goes on after an invalid section, so that one `WorkbookError` lists the errors of several. After
+   * invalid masters it sends no further request.
+   */
   async readSections(sections: Section[]): Promise<void> {
-    const totalCellCount = sumBy(sections, section => section.cellCount);
-    const errors: WorkbookIssue[] = [];
+    const { source, onProgress } = this.attempt;
+    const totalCellCount = Math.max(
+      sumBy(sections, section => section.cellCount),
+      1,
+    );
     let readCellCount = 0;
     for (const batch of packIntoBatches(sections)) {
-      const grids = batch.flatMap(section => section.grids);
-      const sheets = await downloadSheets(this.attempt.source, grids);
+      const grids = batch.flatMap(section =>
+        section.isOversized ? [] : section.grids,
+      );
+      const sheets = await downloadSheets(source, grids);
       for (const section of batch) {
-        errors.push(...(await this.readSection(section, sheets)));
-        if (errors.length >= MAX_ERROR_COUNT) {
-          throw new WorkbookError(errors);
-        }
+        await this.readSection(section, sheets, fraction => {
+          const cellCount = readCellCount + fraction * section.cellCount;
+          onProgress?.((READ_PROGRESS_SHARE * cellCount) / totalCellCount);
+        });
         readCellCount += section.cellCount;
-        this.attempt.onProgress?.(
-          (READ_PROGRESS_SHARE * readCellCount) / Math.max(totalCellCount, 1),
-        );
+      }
+      if (this.hasInvalidMasters) {
+        break;
       }
     }
-    if (errors.length > 0) {
-      throw new WorkbookError(errors);
+    if (this.errors.length > 0) {
+      throw new WorkbookError(this.errors);
     }
   }
 
@@ -127,24 +144,55 @@ export class SectionReader {
     };
   }
 
-  /** Returns the section's errors. Throws those of the masters, which every other section needs. */
   private async readSection(
-    { name, digest }: Section,
+    { name, grids, digest, gridSizes, isOversized }: Section,
     sheets: WorkbookSheets,
+    onProgress: (fraction: number) => void,
+  ): Promise<void> {
+    const state: SectionState = {
+      digest,
+      gridSizes,
+      warnings: [],
+      warningCount: 0,
+    };
+    const handleChunk = async (chunk: PartitionChunk): Promise<void> => {
+      const warnings = await this.readChunk(name, chunk);
+      state.warnings = state.warnings
+        .concat(warnings)
+        .slice(0, MAX_STORED_WARNING_COUNT);
+      state.warningCount += warnings.length;
+    };
+    if (isOversized) {
+      await forEachPartitionChunk(
+        this.attempt.source,
+        grids,
+        handleChunk,
+        onProgress,
+      );
+    } else {
+      await handleChunk({ sheets, relocateIssue: issue => issue });
+    }
+    this.states.set(name, state);
+    onProgress(1);
+  }
+
+  /** Returns the chunk's warnings, and collects its errors up to `MAX_ERROR_COUNT`. */
+  private async readChunk(
+    sectionName: string,
+    { sheets, relocateIssue }: PartitionChunk,
   ): Promise<WorkbookIssue[]> {
     try {
-      const warnings = await this.parseSection(name, sheets);
-      this.states.set(name, {
-        digest,
-        warnings: warnings.slice(0, MAX_STORED_WARNING_COUNT),
-        warningCount: warnings.length,
-      });
-      return [];
+      return (await this.parseSection(sectionName, sheets)).map(relocateIssue);
     } catch (error) {
-      if (error instanceof WorkbookError && name !== MASTERS_SECTION_NAME) {
-        return error.issues;
+      if (!(error instanceof WorkbookError)) {
+        throw error;
       }
-      throw error;
+      this.hasInvalidMasters ||= sectionName === MASTERS_SECTION_NAME;
+      this.errors.push(...error.issues.map(relocateIssue));
+      if (this.errors.length >= MAX_ERROR_COUNT) {
+        throw new WorkbookError(this.errors);
+      }
+      return [];
     }
   }
 
@@ -160,16 +208,22 @@ export class SectionReader {
       return warnings;
     }
     const { index, seenVoucherIds } = this;
-    const knownIds = { ledgerIds: index.ledgers, itemIds: index.items };
+    const knownIds = this.hasInvalidMasters
+      ? UNCHECKED_IDS
+      : { ledgerIds: index.ledgers, itemIds: index.items };
     if (name === BALANCES_SECTION_NAME) {
       this.balances = parseBalances(sheets, knownIds);
       return [];
     }
     const partition = parsePartition(sheets, name, knownIds, seenVoucherIds);
-    await this.handlePartition(
-      name,
-      partition.vouchers.map(voucher => buildVoucherRows(voucher, name, index)),
-    );
+    if (this.errors.length === 0) {
+      await this.handlePartition(
+        name,
+        partition.vouchers.map(voucher =>
+          buildVoucherRows(voucher, name, index),
+        ),
+      );
+    }
     return partition.warnings;
   }
 }

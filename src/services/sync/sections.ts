@@ -13,6 +13,9 @@ import type { WorkbookSource } from './workbookSource';
 export const MASTERS_SECTION_NAME = 'masters';
 export const BALANCES_SECTION_NAME = 'balances';
 
+/** The rows of all sheets of a partition that can be parsed at once. Each takes about a kilobyte. */
+export const MAX_PARTITION_ROW_COUNT = 150_000;
+
 /** Sheets that are read and parsed together: the masters, Tally's balances, or one partition. */
 export interface Section {
   name: string;
@@ -20,6 +23,10 @@ export interface Section {
   cellCount: number;
   /** Changes with the digest of any of its sheets. Null if the Manifest lacks one of them. */
   digest: string | null;
+  /** Changes when rows or columns are added or deleted. The exporter restores such a sheet under its old digest. */
+  gridSizes: string;
+  /** A partition above `MAX_PARTITION_ROW_COUNT`. It is imported in chunks, and never compared. */
+  isOversized: boolean;
 }
 
 /** Returns the workbook's sections, masters first. Refuses a workbook whose grids exceed a limit. */
@@ -38,11 +45,19 @@ export async function listSections(
   function createSection(name: string, titles: string[]): Section {
     const grids = allGrids.filter(grid => titles.includes(grid.title));
     const digests = titles.map(title => digestsByTitle.get(title));
+    const isPartition =
+      name !== MASTERS_SECTION_NAME && name !== BALANCES_SECTION_NAME;
     return {
       name,
       grids,
       cellCount: sumBy(grids, countCells),
       digest: digests.includes(undefined) ? null : digests.join(' '),
+      gridSizes: grids
+        .map(grid => `${grid.rowCount}x${grid.columnCount}`)
+        .join(' '),
+      isOversized:
+        isPartition &&
+        sumBy(grids, grid => grid.rowCount) > MAX_PARTITION_ROW_COUNT,
     };
   }
 

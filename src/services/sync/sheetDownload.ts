@@ -1,4 +1,4 @@
-import type { WorkbookSheets } from '@lekhapal/workbook';
+import type { SheetPage, WorkbookSheets } from '@lekhapal/workbook';
 import type { SheetGrid, SheetRange } from '../../api/sheetsApi';
 import type { WorkbookSource } from './workbookSource';
 
@@ -51,24 +51,35 @@ function splitIntoRanges(grid: SheetGrid): SizedRange[] {
   return ranges;
 }
 
-/** Reads whole sheets in as few requests as their size allows. */
+/** Reads sheets in as few requests as their size allows. A page omits its trailing empty rows. */
+export async function downloadPages(
+  source: WorkbookSource,
+  grids: readonly SheetGrid[],
+  handlePage: (page: SheetPage) => void,
+): Promise<void> {
+  for (const batch of packIntoBatches(grids.flatMap(splitIntoRanges))) {
+    const ranges = batch.map(({ range }) => range);
+    const pages = await source.getValues(ranges);
+    ranges.forEach(({ title, rows }, rangeIndex) =>
+      handlePage({
+        title,
+        firstRowNumber: rows?.first ?? 1,
+        rows: pages[rangeIndex],
+      }),
+    );
+  }
+}
+
 export async function downloadSheets(
   source: WorkbookSource,
   grids: readonly SheetGrid[],
 ): Promise<WorkbookSheets> {
   const sheets: WorkbookSheets = {};
-  for (const batch of packIntoBatches(grids.flatMap(splitIntoRanges))) {
-    const ranges = batch.map(({ range }) => range);
-    const pages = await source.getValues(ranges);
-    ranges.forEach(({ title, rows }, rangeIndex) => {
-      const earlierRows = sheets[title] ?? [];
-      // A page omits its trailing empty rows. Restoring them keeps the row numbers in errors right.
-      const omittedRowCount = (rows?.first ?? 1) - 1 - earlierRows.length;
-      sheets[title] = earlierRows.concat(
-        Array(omittedRowCount).fill([]),
-        pages[rangeIndex],
-      );
-    });
-  }
+  await downloadPages(source, grids, ({ title, firstRowNumber, rows }) => {
+    const earlierRows = sheets[title] ?? [];
+    // Restoring the previous page's omitted rows keeps the row numbers in errors right.
+    const omittedRowCount = firstRowNumber - 1 - earlierRows.length;
+    sheets[title] = earlierRows.concat(Array(omittedRowCount).fill([]), rows);
+  });
   return sheets;
 }

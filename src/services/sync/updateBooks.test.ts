@@ -163,6 +163,16 @@ describe('an edit made by hand', () => {
     expect(readTitles).toEqual(['Company', 'Manifest']);
   });
 
+  it('is undone by an automatic sync once the exporter has restored the deleted rows', async () => {
+    sheets['Vouchers 2026-05'].splice(1);
+    sheets['Entries 2026-05'].splice(1);
+    await syncSheets(company, sheets, 'manual');
+
+    const { outcome } = await syncExport(company, buildSalesBooks(THREE_SALES));
+
+    expect(outcome).toEqual(createUpdatedOutcome({ addedCount: 1 }));
+  });
+
   it('is found by every automatic sync of a workbook without a Manifest', async () => {
     delete sheets.Manifest;
     await syncSheets(company, sheets);

@@ -12,7 +12,12 @@ import type { Section } from './sections';
 import { MAX_REQUEST_CELL_COUNT } from './sheetDownload';
 import type { SyncAttempt } from './syncAttempt';
 import { SyncError } from './syncFailure';
-import { type ChangeCounts, VoucherDiff } from './voucherDiff';
+import {
+  type ChangeCounts,
+  MAX_CHANGED_VOUCHER_COUNT,
+  TooManyChangesError,
+  VoucherDiff,
+} from './voucherDiff';
 
 /** Android ends the background task after 30 seconds, so a larger read would repeat forever. */
 const MAX_BACKGROUND_CELL_COUNT = 3 * MAX_REQUEST_CELL_COUNT;
@@ -21,6 +26,11 @@ function assertReadable({ trigger }: SyncAttempt, sections: Section[]): void {
   const cellCount = sumBy(sections, section => section.cellCount);
   if (trigger === 'background' && cellCount > MAX_BACKGROUND_CELL_COUNT) {
     throw new SyncError({ kind: 'needsForeground' });
+  }
+  if (sections.some(section => section.isOversized)) {
+    throw new TooManyChangesError(
+      'An oversized partition cannot be compared in memory',
+    );
   }
 }
 
@@ -44,8 +54,10 @@ async function syncSections(
     name: string,
     vouchers: VoucherRows[],
   ): Promise<void> {
+    // With this many stored vouchers, the deletions alone are too many changes.
+    const maxRowCount = vouchers.length + MAX_CHANGED_VOUCHER_COUNT + 1;
     const storedVouchers = await books.read(reader =>
-      selectPartitionVouchers(reader, name),
+      selectPartitionVouchers(reader, name, maxRowCount),
     );
     diff.comparePartition(storedVouchers, vouchers);
   }
@@ -92,7 +104,10 @@ export async function updateBooks(
   const hasNewDigest = ({ name, digest }: Section): boolean =>
     digest !== null && digest !== checkpoint.sections[name]?.digest;
   const changedSections = sections.filter(
-    section => section.digest === null || hasNewDigest(section),
+    section =>
+      section.digest === null ||
+      hasNewDigest(section) ||
+      section.gridSizes !== checkpoint.sections[section.name].gridSizes,
   );
   if (trigger !== 'manual' || changedSections.length === sections.length) {
     return syncSections(books, attempt, checkpoint, changedSections);

@@ -1,10 +1,4 @@
-import {
-  collectIssues,
-  WorkbookError,
-  type IssueCollector,
-  type WorkbookIssueCode,
-} from '../issues';
-import { LIMITS } from '../limits';
+import { collectIssues, type IssueCollector } from '../issues';
 import {
   BALANCE_KINDS,
   classifySheetTitle,
@@ -33,14 +27,6 @@ interface WorkbookLayout {
   /** Sorted by name. */
   partitions: Partition[];
 }
-
-const ROW_LIMITS: Partial<
-  Record<SheetKind, { code: WorkbookIssueCode; limit: number }>
-> = {
-  Vouchers: { code: 'tooManyVouchers', limit: LIMITS.voucherCount },
-  Ledgers: { code: 'tooManyLedgers', limit: LIMITS.ledgerCount },
-  StockItems: { code: 'tooManyItems', limit: LIMITS.itemCount },
-};
 
 function indexByCanonicalTitle(
   titles: string[],
@@ -104,30 +90,4 @@ export function getWorkbookLayout(titles: string[]): WorkbookLayout {
       })),
     };
   });
-}
-
-/** Throws a `WorkbookError` if a company cannot have `rowCount` data rows of `kind`. */
-export function assertRowCountWithinLimit(
-  kind: SheetKind,
-  rowCount: number,
-): void {
-  const rowLimit = ROW_LIMITS[kind];
-  if (rowLimit && rowCount > rowLimit.limit) {
-    throw new WorkbookError([rowLimit]);
-  }
-}
-
-/** Refuses an oversized company before its rows are downloaded. `rowCount` includes the header. */
-export function assertGridSizesWithinLimits(
-  grids: readonly { title: string; rowCount: number }[],
-): void {
-  const rowCountsByKind = new Map<SheetKind, number>();
-  for (const { title, rowCount } of grids) {
-    const kind = classifySheetTitle(title)?.kind;
-    if (kind) {
-      const totalRowCount = (rowCountsByKind.get(kind) ?? 0) + rowCount - 1;
-      assertRowCountWithinLimit(kind, totalRowCount);
-      rowCountsByKind.set(kind, totalRowCount);
-    }
-  }
 }

@@ -4,7 +4,7 @@ import {
   type IssueDetails,
   type WorkbookIssue,
 } from '../issues';
-import { LIMITS } from '../limits';
+import { assertRowCountWithinLimit, LIMITS } from '../limits';
 import {
   DETAILS_FIELDS,
   ENTRIES_SHEET,
@@ -15,7 +15,6 @@ import {
   type VoucherRow,
 } from '../sheets/partitionSheets';
 import type { KnownIds, Voucher, WorkbookSheets } from '../types';
-import { assertRowCountWithinLimit } from './layout';
 import { readTable } from './readTable';
 import type { Table } from './table';
 import { createEntry, createInventoryLine, createVoucher } from './voucherRows';

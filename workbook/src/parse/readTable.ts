@@ -1,5 +1,6 @@
 import { getCellErrorDetails } from '../cells/codec';
 import type { IssueCollector } from '../issues';
+import { assertRowCountWithinLimit } from '../limits';
 import type { SheetDefinition } from '../sheets/definition';
 import {
   findSheetTitle,
@@ -14,7 +15,6 @@ import {
   validateHeader,
   type LocatedColumn,
 } from './header';
-import { assertRowCountWithinLimit } from './layout';
 import { Table } from './table';
 
 /** A note in an unknown column does not make a row a data row. */

@@ -4,12 +4,8 @@ import {
   PROPERTY_OPTIONS,
 } from '../../../test/builders/booksArbitrary';
 import { buildBooks } from '../../../test/builders/buildBooks';
-import {
-  createManifestRows,
-  groupVouchersByPartition,
-  parseWorkbook,
-  serializeBooks,
-} from '..';
+import { createManifestRows, parseWorkbook, serializeBooks } from '..';
+import { groupVouchersByPartition } from './partitions';
 
 function buildTwoMonthBooks(mayAmount) {
   return buildBooks({

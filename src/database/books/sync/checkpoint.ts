@@ -3,6 +3,7 @@ import type { SqlReader } from '../../../platform/sqlite';
 
 export interface SectionState {
   digest: string | null;
+  gridSizes: string;
   /** The first of `warningCount` warnings. */
   warnings: WorkbookIssue[];
   warningCount: number;

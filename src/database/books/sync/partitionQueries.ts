@@ -18,12 +18,13 @@ export interface StoredVoucher extends Pick<
 export function selectPartitionVouchers(
   reader: SqlReader,
   partitionName: string,
+  maxRowCount: number,
 ): Promise<StoredVoucher[]> {
   return reader.query<StoredVoucher>(
     `SELECT voucher_id AS id, voucher_key AS key, row_hash AS rowHash, details AS printDetails
      FROM vouchers LEFT JOIN voucher_print_details USING (voucher_key)
-     WHERE partition_name = ?`,
-    [partitionName],
+     WHERE partition_name = ? LIMIT CAST(? AS INTEGER)`,
+    [partitionName, maxRowCount],
   );
 }
 
