@@ -27,6 +27,7 @@ function createEntry(
     amount,
     taxType: null,
     billRef: null,
+    isVisibleToParties: 1,
     hsn: null,
     gstRate: null,
   };
@@ -113,6 +114,15 @@ function hasOtherPostingOnSide(
   );
 }
 
+function hasPrivateEntry(
+  { entries }: VoucherDetail,
+  ledgerId: string,
+): boolean {
+  return entries.some(
+    entry => entry.ledgerId !== ledgerId && !entry.isVisibleToParties,
+  );
+}
+
 /** True if the voucher has a party, and lines that are not that party's business. */
 export function isSharedVoucher(voucher: VoucherDetail): boolean {
   const parties = getVoucherParties(voucher);
@@ -122,7 +132,8 @@ export function isSharedVoucher(voucher: VoucherDetail): boolean {
   const [{ ledgerId }] = parties;
   return isInvoiceType(voucher.type)
     ? ledgerId !== voucher.totals.mainLedgerId
-    : hasOtherPostingOnSide(voucher, ledgerId);
+    : hasOtherPostingOnSide(voucher, ledgerId) ||
+        hasPrivateEntry(voucher, ledgerId);
 }
 
 /**

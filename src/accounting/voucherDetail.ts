@@ -26,6 +26,8 @@ export interface VoucherEntry extends VoucherLedger {
   taxType: TaxType | null;
   amount: Paise;
   billRef: string | null;
+  /** 0 for a ledger that a party must not see, such as a lender's. */
+  isVisibleToParties: 0 | 1;
   hsn: string | null;
   gstRate: number | null;
 }

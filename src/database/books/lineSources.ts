@@ -6,13 +6,11 @@ import {
 import { isInvoiceType } from '../../accounting/voucherTotals';
 import { joinValues, sql, type SqlFragment } from '../sqlFragment';
 import { buildLedgerTotal, NET_TOTAL } from './ledgerTotals';
+import { IS_VISIBLE_TO_PARTIES } from './partyQueries';
 import type { LineSource } from './voucherRowQueries';
 
-/** Who reads a statement. A party must not learn the name of another party, a lender or a partner. */
+/** Who reads a statement. */
 export type StatementAudience = 'owner' | 'party';
-
-const IS_IMPERSONAL = sql`(other_ledger.role IN ('cash', 'bank', 'tax')
-  OR other_ledger.nature IN ('income', 'expense'))`;
 
 const MAIN_LEDGER_NAME = sql`(SELECT name FROM ledgers WHERE ledger_key = page.main_ledger_key)`;
 
@@ -28,7 +26,7 @@ function buildOppositeLedgerName(
     CROSS JOIN ledgers AS other_ledger ON other_ledger.ledger_key = other.ledger_key
     WHERE other.voucher_key = page.voucher_key AND other.ledger_key <> ${ledgerKey}
       AND (other.amount < 0) <> (page.amount < 0)
-      AND ${audience === 'party' ? IS_IMPERSONAL : sql`1`}
+      AND ${audience === 'party' ? IS_VISIBLE_TO_PARTIES : sql`1`}
     ORDER BY abs(other.amount) DESC, other.line_index LIMIT 1
   )`;
 }

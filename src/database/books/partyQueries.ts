@@ -36,6 +36,9 @@ export interface PartyRecord extends LedgerIdentity {
 
 export const IS_PARTY = sql`role IN ('debtor', 'creditor')`;
 
+/** The ledgers that a party's documents can name: never another party, a lender or a partner. */
+export const IS_VISIBLE_TO_PARTIES = sql`(role IN ('cash', 'bank', 'tax') OR nature IN ('income', 'expense'))`;
+
 export const LEDGER_IDENTITY_COLUMNS = sql`
   ledger_id AS ledgerId, ledgers.name AS name, role, mobile_numbers AS storedNumbers`;
 

@@ -6,6 +6,7 @@ import type {
 } from '../../accounting/voucherDetail';
 import type { VoucherTotals } from '../../accounting/voucherTotals';
 import type { SqlReader } from '../../platform/sqlite';
+import { IS_VISIBLE_TO_PARTIES } from './partyQueries';
 
 interface VoucherRow
   extends
@@ -38,7 +39,7 @@ function selectEntries(
 ): Promise<VoucherEntry[]> {
   return reader.query(
     `SELECT ledger_id AS ledgerId, name, role, tax_type AS taxType, amount,
-      bill_ref AS billRef, hsn, gst_rate AS gstRate
+      bill_ref AS billRef, hsn, gst_rate AS gstRate, ${IS_VISIBLE_TO_PARTIES.text} AS isVisibleToParties
     FROM entries JOIN ledgers USING (ledger_key)
     WHERE voucher_key = ? ORDER BY line_index`,
     [voucherKey],

@@ -142,6 +142,12 @@ it.each([
     /Rent|777|1,277/,
   ],
   [
+    "a partner's ledger in a journal",
+    'Sharma',
+    { type: 'journal', items: [], entries: { Capital: 500, Sharma: -500 } },
+    /Capital/,
+  ],
+  [
     'the other buyer of an invoice',
     'Sharma',
     { entries: { Sharma: 223, Verma: 777, Sales: -1000 } },
