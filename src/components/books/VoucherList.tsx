@@ -10,12 +10,12 @@ import type { VoucherSortKey } from '../../database/books/voucherRowQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { getVoucherPage } from '../../services/books/voucherList';
+import { describeVoucherRow } from '../../services/reports/voucherText';
 import { Badge } from '../common/Badge';
 import { NoMatches } from '../common/NoMatches';
 import { QueryView } from '../common/QueryView';
 import { ReportList } from '../common/ReportList';
 import { ReportRow } from '../common/ReportRow';
-import { describeVoucherRow } from '../financial/voucherRowText';
 import { GstFigures } from './GstFigures';
 import { NoVouchers } from './NoVouchers';
 

@@ -9,10 +9,8 @@ import {
   type BalanceRow,
   getClosingBalance,
 } from '../../services/financial/balanceRows';
-import type {
-  BalanceViewOptions,
-  ReportRequest,
-} from '../../services/financial/reportContext';
+import type { BalanceViewOptions } from '../../services/financial/reportContext';
+import type { ReportRequest } from '../../services/reports/reportRequest';
 import { createStyleHook, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { LabelledValue } from '../common/LabelledValue';

@@ -9,7 +9,8 @@ import type {
   StatementRequest,
   StatementRow,
 } from '../../services/financial/ledgerStatement';
-import { hasRowFilter } from '../../services/financial/runningRows';
+import { hasRowFilter } from '../../services/reports/runningRows';
+import { describeVoucherRow } from '../../services/reports/voucherText';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { EmptyState } from '../common/EmptyState';
@@ -18,7 +19,6 @@ import { NoMatches } from '../common/NoMatches';
 import { ReportList } from '../common/ReportList';
 import { ReportRow } from '../common/ReportRow';
 import { OpeningBalanceRow } from './OpeningBalanceRow';
-import { describeVoucherRow } from './voucherRowText';
 
 interface StatementListProps extends LedgerStatement {
   request: StatementRequest;

@@ -12,8 +12,8 @@ import type {
   VoucherMatch,
 } from '../../database/books/searchQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { formatVoucherType } from '../../services/reports/voucherText';
 import type { SearchHit } from '../../services/search/globalSearch';
-import { formatVoucherType } from '../../services/financial/tableParts';
 import { MenuLink } from '../common/MenuLink';
 import type { MenuRowContentProps } from '../common/MenuRowContent';
 import { openSearchHit } from './openSearchHit';

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { formatRupees } from '../../accounting/money';
 import { formatQuantity } from '../../accounting/quantities';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { describeVoucherRow } from '../../services/reports/voucherText';
 import type { ItemMovementRow } from '../../services/stock/itemMovement';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { ReportRow } from '../common/ReportRow';
-import { describeVoucherRow } from '../financial/voucherRowText';
 
 interface FlowLineProps {
   direction: 'inward' | 'outward';

@@ -10,7 +10,7 @@ import {
   openJournal,
   TRADER_JOURNAL,
 } from '../../../test/reportFigures';
-import { PAGE_ROW_COUNT } from '../../services/financial/runningRows';
+import { PAGE_ROW_COUNT } from '../../services/reports/runningRows';
 
 const LONG_JOURNAL = {
   vouchers: [

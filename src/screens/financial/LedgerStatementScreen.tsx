@@ -22,8 +22,8 @@ import {
   getLedgerStatement,
   getStatementPage,
 } from '../../services/financial/ledgerStatement';
-import type { RowCursor } from '../../services/financial/runningRows';
 import { buildStatementTable } from '../../services/financial/statementTable';
+import type { RowCursor } from '../../services/reports/runningRows';
 
 export function LedgerStatementScreen({
   route,

@@ -12,7 +12,7 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useReportPeriod } from '../../hooks/useReportPeriod';
 import type { ScreenProps } from '../../navigation/routes';
 import { requireFound } from '../../services/documents/documentError';
-import type { RowCursor } from '../../services/financial/runningRows';
+import type { RowCursor } from '../../services/reports/runningRows';
 import {
   getItemMovement,
   getItemMovementPage,

@@ -11,16 +11,18 @@ import type {
 } from '../../documents/reportTable';
 import type { CompanyContext } from '../companyContext';
 import { getLedgerContact } from '../contacts/ledgerContact';
-import type { ReportRequest } from '../financial/reportContext';
+import type { ReportRequest } from '../reports/reportRequest';
+import { createSubtitles } from '../reports/subtitles';
 import {
   createAmountCell,
   createBalanceCell,
   createColumns,
+} from '../reports/tableCells';
+import {
   createLabelCells,
-  createSubtitles,
   createVoucherCells,
   getVoucherHeadings,
-} from '../financial/tableParts';
+} from '../reports/voucherColumns';
 import type { CashBankBook, CashMovement } from './cashBankBook';
 import {
   getRegister,

@@ -2,7 +2,7 @@ import { sumBy } from '../../accounting/money';
 import type { LedgerPeriodBalance } from '../../database/books/balanceQueries';
 import type { CompanyContext } from '../companyContext';
 import { getLedgerBalances } from '../financial/ledgerBalances';
-import type { ReportRequest } from '../financial/reportContext';
+import type { ReportRequest } from '../reports/reportRequest';
 
 export type CashMovement = Pick<
   LedgerPeriodBalance,

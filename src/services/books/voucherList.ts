@@ -17,9 +17,9 @@ import {
 } from '../../database/books/voucherListQueries';
 import type { VoucherSortKey } from '../../database/books/voucherRowQueries';
 import type { CompanyContext } from '../companyContext';
-import { PAGE_ROW_COUNT } from '../financial/runningRows';
 import type { Page } from '../page';
 import { getBillScope } from '../pos/posCompany';
+import { PAGE_ROW_COUNT } from '../reports/runningRows';
 import { mergeVoucherLists } from './voucherMerge';
 
 export interface VoucherTotal extends VoucherSums {

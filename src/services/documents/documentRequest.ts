@@ -30,7 +30,7 @@ export interface VoucherRequest {
   voucherId: string;
 }
 
-export interface PosBillRequest {
+interface PosBillRequest {
   kind: 'posBill';
   billId: number;
 }

@@ -7,7 +7,7 @@ import {
 } from '../../database/books/partyDocumentQueries';
 import type { ReportTable } from '../../documents/reportTable';
 import type { CompanyContext } from '../companyContext';
-import { createColumns } from '../financial/tableParts';
+import { createColumns } from '../reports/tableCells';
 import { type DocumentContext, getDocumentContext } from './documentContext';
 import type { PartyPeriodRequest } from './documentRequest';
 import {

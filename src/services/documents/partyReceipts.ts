@@ -5,7 +5,7 @@ import { formatPeriod } from '../../accounting/periods';
 import type { ReportTable } from '../../documents/reportTable';
 import type { CompanyContext } from '../companyContext';
 import type { StatementRow } from '../financial/ledgerStatement';
-import { createColumns } from '../financial/tableParts';
+import { createColumns } from '../reports/tableCells';
 import { type DocumentContext, getDocumentContext } from './documentContext';
 import type { PartyPeriodRequest } from './documentRequest';
 import {

@@ -6,7 +6,7 @@ import type {
   Movement,
 } from '../../database/books/balanceQueries';
 import type { LedgerGroup } from '../../database/books/groupQueries';
-import { filterByText } from '../search/textFilter';
+import { filterByText } from '../reports/textFilter';
 
 /**
  * Which report's figures a group shows. Trial Balance has the year's opening stock and Balance Sheet

@@ -1,6 +1,7 @@
 import type { Paise } from '@lekhapal/workbook';
 import { negateAmount } from '../../accounting/money';
 import type { CompanyContext } from '../companyContext';
+import type { ReportRequest } from '../reports/reportRequest';
 import {
   type BalanceRow,
   listBalanceRows,
@@ -10,7 +11,7 @@ import { readGroupHierarchy } from './groupHierarchy';
 import { readGroupNodes } from './groupNodes';
 import { readOpeningDifferenceNode } from './openingDifference';
 import { readProfitAndLossAccountNode } from './profitAndLossAccount';
-import { type ReportRequest, runReport } from './reportContext';
+import { runReport } from './reportContext';
 import { readGroupNodesWithStock } from './stockNodes';
 
 /** The two totals are equal, and positive for a solvent business. */

@@ -103,6 +103,13 @@ describe('buildStatementTable', () => {
     ]);
   });
 
+  it('states no filter for a blank search', async () => {
+    expect((await getCashTable({ searchText: ' ' })).subtitles).toEqual([
+      'Cash',
+      '1-May-26 – 31-May-26',
+    ]);
+  });
+
   it.each([
     [
       { searchText: 'rent' },

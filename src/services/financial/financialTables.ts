@@ -5,6 +5,12 @@ import type {
   ReportTable,
   ReportTableRow,
 } from '../../documents/reportTable';
+import { createSubtitles } from '../reports/subtitles';
+import {
+  createAmountCell,
+  createBalanceCell,
+  createColumns,
+} from '../reports/tableCells';
 import { type BalanceRow, getClosingBalance } from './balanceRows';
 import type { BalanceSheet } from './balanceSheet';
 import type { GroupSummary } from './groupSummary';
@@ -15,12 +21,6 @@ import {
   getProfitAndLossSections,
   type ReportSection,
 } from './reportSections';
-import {
-  createAmountCell,
-  createBalanceCell,
-  createColumns,
-  createSubtitles,
-} from './tableParts';
 import type { TrialBalance } from './trialBalance';
 
 type TableBody = Omit<ReportTable, 'title' | 'subtitles'>;

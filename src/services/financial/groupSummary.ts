@@ -1,5 +1,6 @@
 import type { BalanceAmounts } from '../../database/books/balanceQueries';
 import type { CompanyContext } from '../companyContext';
+import type { ReportRequest } from '../reports/reportRequest';
 import {
   type BalanceNode,
   type BalanceRow,
@@ -18,7 +19,6 @@ import { readLedgerBalances } from './ledgerBalances';
 import {
   type BalanceViewOptions,
   type ReportContext,
-  type ReportRequest,
   runReport,
 } from './reportContext';
 import {

@@ -5,8 +5,8 @@ import {
   THIS_YEAR,
   TRADER_JOURNAL,
 } from '../../../test/reportFigures';
+import { PAGE_ROW_COUNT } from '../reports/runningRows';
 import { getLedgerStatement, getStatementPage } from './ledgerStatement';
-import { PAGE_ROW_COUNT } from './runningRows';
 
 async function getColumn(journal, request, columnName) {
   const statement = await getLedgerStatement(await openJournal(journal), {

@@ -6,7 +6,6 @@ import {
 } from '../../database/books/lineSources';
 import type { VoucherRowFilter } from '../../database/books/voucherRowQueries';
 import type { CompanyContext } from '../companyContext';
-import { readLedgerBalances } from './ledgerBalances';
 import {
   getAllRunningRows,
   getRunningPage,
@@ -14,7 +13,8 @@ import {
   type RunningPage,
   type RunningReport,
   type RunningRow,
-} from './runningRows';
+} from '../reports/runningRows';
+import { readLedgerBalances } from './ledgerBalances';
 
 export interface StatementRequest extends VoucherRowFilter {
   ledgerId: string;

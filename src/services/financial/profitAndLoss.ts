@@ -1,6 +1,7 @@
 import type { GroupNature, Paise } from '@lekhapal/workbook';
 import { negateAmount } from '../../accounting/money';
 import type { CompanyContext } from '../companyContext';
+import type { ReportRequest } from '../reports/reportRequest';
 import {
   type BalanceNode,
   type BalanceRow,
@@ -15,7 +16,7 @@ import {
   readGroupHierarchy,
 } from './groupHierarchy';
 import { readGroupNodes } from './groupNodes';
-import { type ReportRequest, runReport } from './reportContext';
+import { runReport } from './reportContext';
 import { readClosingStockNode, readOpeningStockNode } from './stockNodes';
 
 /** A profit is positive. In the rows, income and the closing stock are credits. */

@@ -1,19 +1,13 @@
 import type { Company, EpochDay, Paise } from '@lekhapal/workbook';
 import type { i18n as I18n } from 'i18next';
-import type { Period } from '../../accounting/periods';
 import { getPeriodClose, getYearClose } from '../../accounting/revenueClose';
 import type { BalanceQuery } from '../../database/books/balanceQueries';
 import { selectCompany } from '../../database/books/companyQueries';
 import type { SqlReader } from '../../platform/sqlite';
 import type { CompanyContext } from '../companyContext';
+import type { ReportRequest } from '../reports/reportRequest';
 import type { ReportBasis, RowFilter } from './balanceRows';
 import { readStockValue } from './stockValue';
-
-export interface ReportRequest {
-  period: Period;
-  /** Narrows the rows. The totals stay those of the whole report. */
-  searchText?: string;
-}
 
 /** The choices of Trial Balance and Group Summary. */
 export interface BalanceViewOptions {

@@ -1,16 +1,18 @@
 import type { i18n as I18n } from 'i18next';
 import { negateAmount } from '../../accounting/money';
 import type { ReportTable } from '../../documents/reportTable';
-import type { LedgerStatement, StatementRequest } from './ledgerStatement';
+import { createSubtitles } from '../reports/subtitles';
 import {
   createAmountCell,
   createBalanceCell,
   createColumns,
+} from '../reports/tableCells';
+import {
   createLabelCells,
-  createSubtitles,
   createVoucherCells,
   getVoucherHeadings,
-} from './tableParts';
+} from '../reports/voucherColumns';
+import type { LedgerStatement, StatementRequest } from './ledgerStatement';
 
 function describeTypeFilter(
   i18n: I18n,

@@ -1,5 +1,6 @@
 import type { BalanceAmounts } from '../../database/books/balanceQueries';
 import type { CompanyContext } from '../companyContext';
+import type { ReportRequest } from '../reports/reportRequest';
 import {
   type BalanceNode,
   type BalanceRow,
@@ -10,11 +11,7 @@ import { readGroupHierarchy } from './groupHierarchy';
 import { createLedgerNode } from './groupNodes';
 import { readLedgerBalances } from './ledgerBalances';
 import { readOpeningDifferenceNode } from './openingDifference';
-import {
-  type BalanceViewOptions,
-  type ReportRequest,
-  runReport,
-} from './reportContext';
+import { type BalanceViewOptions, runReport } from './reportContext';
 import { readGroupNodesWithStock } from './stockNodes';
 
 interface TrialBalanceRequest extends ReportRequest, BalanceViewOptions {

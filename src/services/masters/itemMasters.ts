@@ -6,8 +6,12 @@ import {
 } from '../../database/books/masterQueries';
 import type { CompanyContext } from '../companyContext';
 import type { Page } from '../page';
+import {
+  ALL_ROWS,
+  createOffsetPage,
+  getPageRange,
+} from '../reports/offsetPage';
 import { getItemBalances } from '../stock/itemBalances';
-import { ALL_ROWS, createOffsetPage, getPageRange } from './offsetPage';
 
 /** The closing figures are as of today. */
 export interface ItemDetails extends ItemMaster {

@@ -14,7 +14,11 @@ import {
 } from '../contacts/ledgerContact';
 import { getLedgerBalances } from '../financial/ledgerBalances';
 import type { Page } from '../page';
-import { ALL_ROWS, createOffsetPage, getPageRange } from './offsetPage';
+import {
+  ALL_ROWS,
+  createOffsetPage,
+  getPageRange,
+} from '../reports/offsetPage';
 
 export type LedgerMaster = LedgerMasterRow & LedgerContact;
 

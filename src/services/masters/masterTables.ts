@@ -3,7 +3,8 @@ import { formatPercent } from '../../documents/printFormats';
 import type { ReportTable } from '../../documents/reportTable';
 import type { CompanyContext } from '../companyContext';
 import { formatMobileNumbers } from '../contacts/mobileNumberFormat';
-import { createSearchSubtitles } from '../search/searchSubtitles';
+import { createSearchSubtitles } from '../reports/subtitles';
+import { createColumns } from '../reports/tableCells';
 import { getAllItems } from './itemMasters';
 import { getAllLedgers } from './ledgerMasters';
 
@@ -27,13 +28,10 @@ export async function getLedgerMasterTable(
       ? i18n.t('masters:withoutMobileTitle')
       : i18n.t('masters:kinds.ledgers'),
     subtitles: createSearchSubtitles(i18n, filter.searchText),
-    columns: [
-      ...LEDGER_TEXT_FIELDS.map(field => ({
-        heading: i18n.t(`masters:fields.${field}`),
-        isNumeric: false,
-      })),
-      { heading: i18n.t('columns.openingBalance'), isNumeric: true },
-    ],
+    columns: createColumns(
+      LEDGER_TEXT_FIELDS.map(field => i18n.t(`masters:fields.${field}`)),
+      [i18n.t('columns.openingBalance')],
+    ),
     rows: ledgers.map(ledger => ({
       cells: [
         ledger.name,
@@ -57,14 +55,13 @@ export async function getItemMasterTable(
   return {
     title: i18n.t('masters:kinds.items'),
     subtitles: createSearchSubtitles(i18n, searchText),
-    columns: [
-      ...ITEM_TEXT_FIELDS.map(field => ({
-        heading: i18n.t(`masters:fields.${field}`),
-        isNumeric: false,
-      })),
-      { heading: i18n.t('masters:fields.openingQuantity'), isNumeric: true },
-      { heading: i18n.t('masters:fields.openingValue'), isNumeric: true },
-    ],
+    columns: createColumns(
+      ITEM_TEXT_FIELDS.map(field => i18n.t(`masters:fields.${field}`)),
+      [
+        i18n.t('masters:fields.openingQuantity'),
+        i18n.t('masters:fields.openingValue'),
+      ],
+    ),
     rows: items.map(item => ({
       cells: [
         item.name,

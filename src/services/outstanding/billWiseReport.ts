@@ -7,7 +7,7 @@ import {
 import type { OutstandingFilter } from '../../database/books/ageingQueries';
 import { selectPartyBills } from '../../database/books/openBillQueries';
 import type { CompanyContext } from '../companyContext';
-import { filterByText } from '../search/textFilter';
+import { filterByText } from '../reports/textFilter';
 import { getSlabs } from './ageingSlabs';
 import {
   ageMatchingBills,

@@ -13,7 +13,7 @@ import type {
 } from '../../documents/reportTable';
 import type { en } from '../../i18n/locales/en';
 import { formatMobileNumber } from '../contacts/mobileNumberFormat';
-import { createSearchSubtitles } from '../search/searchSubtitles';
+import { createSearchSubtitles } from '../reports/subtitles';
 import type { BillWiseReport } from './billWiseReport';
 import type { OutstandingReport, OutstandingRow } from './outstandingReport';
 import { formatBillReference, formatSlab } from './outstandingText';

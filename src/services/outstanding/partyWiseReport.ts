@@ -18,7 +18,7 @@ import {
   createLedgerContact,
   getMobileOverrides,
 } from '../contacts/ledgerContact';
-import { filterByText } from '../search/textFilter';
+import { filterByText } from '../reports/textFilter';
 import { getSlabs } from './ageingSlabs';
 import {
   ageMatchingBills,

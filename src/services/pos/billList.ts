@@ -13,12 +13,12 @@ import {
 } from '../../database/account/posBillQueries';
 import type { RowRange } from '../../database/books/masterQueries';
 import type { CompanyContext } from '../companyContext';
+import type { Page } from '../page';
 import {
   ALL_ROWS,
   createOffsetPage,
   getPageRange,
-} from '../masters/offsetPage';
-import type { Page } from '../page';
+} from '../reports/offsetPage';
 import { getBillScope } from './posCompany';
 
 /** Leaves out drafts and cancelled bills. */

@@ -16,11 +16,8 @@ import type {
 } from '../../documents/reportTable';
 import type { CompanyContext } from '../companyContext';
 import { formatMobileNumber } from '../contacts/mobileNumberFormat';
-import {
-  createAmountCell,
-  createColumns,
-  createSubtitles,
-} from '../financial/tableParts';
+import { createSubtitles } from '../reports/subtitles';
+import { createAmountCell, createColumns } from '../reports/tableCells';
 import { getBilledItems } from './billInvoice';
 import { getBillListTotals, getNumberedBills } from './billList';
 

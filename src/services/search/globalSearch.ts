@@ -8,13 +8,13 @@ import {
 } from '../../database/books/searchQueries';
 import type { SqlReader } from '../../platform/sqlite';
 import type { CompanyContext } from '../companyContext';
+import { splitSearchWords } from '../reports/textFilter';
 import {
   type Candidate,
   getSearchFragments,
   MAX_CANDIDATE_COUNT,
   rankCandidates,
 } from './fuzzyMatch';
-import { splitSearchWords } from './textFilter';
 import { findVouchers } from './voucherNumberSearch';
 
 const MAX_WORD_COUNT = 6;

@@ -7,7 +7,7 @@ import {
 } from '../../database/books/stockQueries';
 import type { SqlReader } from '../../platform/sqlite';
 import type { CompanyContext } from '../companyContext';
-import type { ReportRequest } from '../financial/reportContext';
+import type { ReportRequest } from '../reports/reportRequest';
 import {
   getAllRunningRows,
   getRunningPage,
@@ -15,7 +15,7 @@ import {
   type RunningPage,
   type RunningReport,
   type RunningRow,
-} from '../financial/runningRows';
+} from '../reports/runningRows';
 import { readItemBalances } from './itemBalances';
 
 export interface ItemMovementRequest extends ReportRequest {

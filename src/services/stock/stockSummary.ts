@@ -7,8 +7,8 @@ import {
 } from '../../database/books/stockQueries';
 import type { SqlReader } from '../../platform/sqlite';
 import type { CompanyContext } from '../companyContext';
-import type { ReportRequest } from '../financial/reportContext';
-import { filterByText } from '../search/textFilter';
+import type { ReportRequest } from '../reports/reportRequest';
+import { filterByText } from '../reports/textFilter';
 import { readItemBalances, readStockGroupTotals } from './itemBalances';
 
 interface StockSummaryRequest extends ReportRequest {

@@ -6,14 +6,13 @@ import type {
   ReportTable,
   ReportTableRow,
 } from '../../documents/reportTable';
+import { createSubtitles } from '../reports/subtitles';
+import { createAmountCell, createColumns } from '../reports/tableCells';
 import {
-  createAmountCell,
-  createColumns,
   createLabelCells,
-  createSubtitles,
   createVoucherCells,
   getVoucherHeadings,
-} from '../financial/tableParts';
+} from '../reports/voucherColumns';
 import type { ItemMovement, ItemMovementRequest } from './itemMovement';
 import type { StockSummary } from './stockSummary';
 
