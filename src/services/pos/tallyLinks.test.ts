@@ -11,6 +11,7 @@ import {
   syncVouchers,
   THIS_MONTH,
 } from '../../../test/pos/posBills';
+import { syncExport } from '../../../test/sync/syncSheets';
 import { getRegister } from '../books/register';
 import { createBillEditor } from './billEditor';
 import { getBillListTotals } from './billList';
@@ -79,10 +80,10 @@ it.each([
   },
 );
 
-it('unlinks a bill whose voucher is deleted', async () => {
+it('unlinks a bill whose voucher an automatic sync deletes', async () => {
   await syncVouchers(company, [ENTERED_BILL]);
 
-  await syncVouchers(company, []);
+  await syncExport(company, buildDocumentBooks([]));
 
   expect(await getStatus()).toBe('saved');
 });
