@@ -2,7 +2,6 @@ import { render } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { AppProviders } from '../src/AppProviders';
 import { CompanyProvider } from '../src/components/common/CompanyProvider';
-import { SCREENS } from '../src/navigation/screens';
 import { ScreenStack } from '../src/navigation/ScreenStack';
 import { createRuntime } from '../src/services/runtime';
 import { companySelected } from '../src/store/slices/companySlice';
@@ -31,7 +30,7 @@ export function renderScreen(company, name, params = {}) {
   render(
     <AppProviders runtime={runtime} store={store}>
       <CompanyProvider>
-        <ScreenStack screens={SCREENS} initialRoutes={[{ name, params }]} />
+        <ScreenStack initialRoute={{ name, params }} />
       </CompanyProvider>
     </AppProviders>,
   );

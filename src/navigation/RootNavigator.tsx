@@ -7,7 +7,6 @@ import { useQueueNotificationPress } from '../hooks/shareQueue/useQueueNotificat
 import { useAutomaticSync } from '../hooks/sync/useAutomaticSync';
 import { useSyncNotificationPress } from '../hooks/sync/useSyncNotificationPress';
 import { useAppSelector } from '../hooks/useStore';
-import { SCREENS } from './screens';
 import { ScreenStack } from './ScreenStack';
 
 /** Runs while a company is open, whichever screen is visible. */
@@ -34,28 +33,18 @@ export function RootNavigator(): ReactElement {
     return <LoadingState />;
   }
   if (accountId === null) {
-    return (
-      <ScreenStack
-        key="login"
-        screens={SCREENS}
-        initialRoutes={[{ name: 'Login' }]}
-      />
-    );
+    return <ScreenStack key="login" initialRoute={{ name: 'Login' }} />;
   }
   if (activeCompany === null) {
     return (
-      <ScreenStack
-        key={accountId}
-        screens={SCREENS}
-        initialRoutes={[{ name: 'CompanyPicker' }]}
-      />
+      <ScreenStack key={accountId} initialRoute={{ name: 'CompanyPicker' }} />
     );
   }
   return (
     <Fragment key={`${accountId}/${activeCompany.workbookId}`}>
       <AutomaticSync />
       <CompanyProvider>
-        <ScreenStack screens={SCREENS} initialRoutes={[{ name: 'Home' }]}>
+        <ScreenStack initialRoute={{ name: 'Home' }}>
           <CompanyEffects />
         </ScreenStack>
       </CompanyProvider>

@@ -1,7 +1,6 @@
 import {
   DarkTheme,
   DefaultTheme,
-  type InitialState,
   NavigationContainer,
 } from '@react-navigation/native';
 import {
@@ -10,7 +9,8 @@ import {
 } from '@react-navigation/stack';
 import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 import { useIsDark } from '../theme';
-import type { RouteName, ScreenMap } from './routes';
+import type { RouteName } from './routes';
+import { SCREENS } from './screens';
 
 const Stack = createStackNavigator();
 
@@ -21,23 +21,21 @@ const SCREEN_OPTIONS: StackNavigationOptions = {
 };
 
 interface ScreenStackProps {
-  screens: ScreenMap;
-  initialRoutes: (InitialState['routes'][number] & { name: RouteName })[];
+  initialRoute: { name: RouteName; params?: object };
 }
 
 /** `children` render beside the screens and can navigate. */
 export function ScreenStack({
-  screens,
-  initialRoutes,
+  initialRoute,
   children,
 }: PropsWithChildren<ScreenStackProps>): ReactElement {
   return (
     <NavigationContainer
       theme={useIsDark() ? DarkTheme : DefaultTheme}
-      initialState={{ routes: initialRoutes }}
+      initialState={{ routes: [initialRoute] }}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        {Object.entries(screens).map(([name, component]) => (
+        {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen
             key={name}
             name={name}
