@@ -1,8 +1,8 @@
 import {
-  parseWorkbook,
   serializeBooksWithoutManifest,
   VOUCHER_TYPES,
 } from '@lekhapal/workbook';
+import { parseWorkbook } from '../../test/parseWorkbook';
 import { isValidPhoneNumber } from 'libphonenumber-js/max';
 import { formatIsoDate, parseIsoDate } from '../accounting/dates';
 import { generateBooks } from './generateBooks';

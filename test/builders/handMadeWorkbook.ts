@@ -1,10 +1,4 @@
-import {
-  parseWorkbook,
-  WorkbookError,
-  type Cell,
-  type WorkbookIssue,
-  type WorkbookSheets,
-} from '@lekhapal/workbook';
+import type { Cell, WorkbookSheets } from '@lekhapal/workbook';
 
 /** Returns a small valid workbook as a person would type it. `overrides` adds or replaces sheets. */
 export function buildSheets(overrides: WorkbookSheets = {}): WorkbookSheets {
@@ -72,21 +66,4 @@ export function omitSheets(
   return Object.fromEntries(
     Object.entries(sheets).filter(([title]) => !omittedTitles.includes(title)),
   );
-}
-
-/** Returns the issues of the `WorkbookError` that `parse` throws, or none if it succeeds. */
-export function catchIssues(parse: () => unknown): WorkbookIssue[] {
-  try {
-    parse();
-    return [];
-  } catch (error) {
-    if (error instanceof WorkbookError) {
-      return error.issues;
-    }
-    throw error;
-  }
-}
-
-export function getParseErrors(sheets: WorkbookSheets): WorkbookIssue[] {
-  return catchIssues(() => parseWorkbook(sheets));
 }

@@ -1,6 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { parseWorkbook, parseWorkbookJson } from '@lekhapal/workbook';
+import { parseWorkbookJson } from '@lekhapal/workbook';
+import { parseWorkbook } from '../parseWorkbook';
 import { findFreePort } from './findFreePort';
 import { createFakeCompany, deleteVoucher } from '../../dev/tally/fakeCompany';
 import {

@@ -1,9 +1,8 @@
-import { parseWorkbook } from '@lekhapal/workbook';
+import { parseWorkbook } from '../parseWorkbook';
 import {
   approveSignIn,
   createFakeGoogleConfig,
 } from '../../dev/exporter/fakeGoogleConfig';
-import { findFreePort } from './findFreePort';
 import { createFakeCompany } from '../../dev/tally/fakeCompany';
 import { startFakeTally } from '../../dev/tally/startFakeTally';
 import { runExporter } from '../../exporter/src/cli/runExporter';
@@ -17,11 +16,11 @@ import {
 import { buildTradingBooks } from './tradingBooks';
 
 /** Sleeping advances the clock that the fake Google server shares, so its quotas apply. */
-function createDependencies(fixture, lockPort) {
+function createDependencies(fixture) {
   return {
     google: createFakeGoogleConfig(fixture.google.url),
     stateDirectory: fixture.directory,
-    lockPort,
+    lockPort: 0,
     getTimestamp: () => fixture.timestamp,
     sleep: async durationMs => {
       fixture.timestamp += durationMs;
@@ -37,10 +36,7 @@ export function setUpExporter() {
     fixture.directory = await createTemporaryDirectory();
     fixture.tally = await startFakeTally();
     fixture.openCompany(buildTradingBooks());
-    fixture.exporterDependencies = createDependencies(
-      fixture,
-      await findFreePort(),
-    );
+    fixture.exporterDependencies = createDependencies(fixture);
   });
   afterEach(async () => {
     await fixture.tally.close();
@@ -52,10 +48,12 @@ export function setUpExporter() {
       fixture.company = createFakeCompany(books);
       fixture.tally.companies = [fixture.company];
     },
-    /** Clears both request logs, then runs a command line. */
-    async runCommand(args = [], dependencyOverrides = {}) {
+    clearRequests() {
       fixture.tally.requests.length = 0;
       fixture.google.requests.length = 0;
+    },
+    async runCommand(args = [], dependencyOverrides = {}) {
+      fixture.clearRequests();
       const lines = { info: [], error: [] };
       const logger = {
         info: line => lines.info.push(line),

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { parseWorkbook, QUANTITY_SCALE } from '@lekhapal/workbook';
+import { QUANTITY_SCALE } from '@lekhapal/workbook';
+import { parseWorkbook } from '../parseWorkbook';
 import { renderObject } from '../../dev/tally/tallyXml';
 import { buildWorkbook } from '../../exporter/src/conversion/buildWorkbook';
 import { loadSheets } from '../../exporter/src/conversion/compressedSheets';

@@ -20,7 +20,7 @@ export {
   PartitionSplitter,
   type SheetPage,
 } from './parse/partitionSplitter';
-export { parseWorkbook, parseWorkbookJson } from './parse/workbook';
+export { parseWorkbookJson } from './parse/workbookJson';
 export {
   findPredefinedGroup,
   PREDEFINED_GROUPS,

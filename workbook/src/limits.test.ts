@@ -1,8 +1,5 @@
-import {
-  buildSheets,
-  catchIssues,
-  getParseErrors,
-} from '../../test/builders/handMadeWorkbook';
+import { buildSheets } from '../../test/builders/handMadeWorkbook';
+import { catchIssues, getParseErrors } from '../../test/parseWorkbook';
 import {
   assertGridSizesWithinLimits,
   getKnownIds,

@@ -1,7 +1,5 @@
-import {
-  buildEditedSheets,
-  getParseErrors,
-} from '../../../test/builders/handMadeWorkbook';
+import { buildEditedSheets } from '../../../test/builders/handMadeWorkbook';
+import { getParseErrors } from '../../../test/parseWorkbook';
 import { createI18n } from '../../i18n/createI18n';
 import { describeWorkbookIssue } from './describeWorkbookIssue';
 

@@ -1,4 +1,4 @@
-import { catchIssues } from '../../../test/builders/handMadeWorkbook';
+import { catchIssues } from '../../../test/parseWorkbook';
 import { parseBalances } from './balances';
 
 const KNOWN_IDS = {

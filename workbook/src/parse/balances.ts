@@ -21,7 +21,7 @@ function checkUniqueDates<Row extends { date: EpochDay }>(
   });
 }
 
-export function readBalances(
+function readBalances(
   sheets: WorkbookSheets,
   knownIds: KnownIds,
   issues: IssueCollector,

@@ -1,7 +1,5 @@
-import {
-  buildSheets,
-  catchIssues,
-} from '../../../test/builders/handMadeWorkbook';
+import { buildSheets } from '../../../test/builders/handMadeWorkbook';
+import { catchIssues } from '../../../test/parseWorkbook';
 import { parseCompany, parseExportStatus } from './company';
 
 function buildCompanySheet(...rows) {

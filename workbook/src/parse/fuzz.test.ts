@@ -3,12 +3,13 @@ import {
   booksArbitrary,
   PROPERTY_OPTIONS,
 } from '../../../test/builders/booksArbitrary';
+import { omitSheets } from '../../../test/builders/handMadeWorkbook';
 import {
   catchIssues,
   getParseErrors,
-  omitSheets,
-} from '../../../test/builders/handMadeWorkbook';
-import { parseWorkbook, parseWorkbookJson, serializeBooks } from '..';
+  parseWorkbook,
+} from '../../../test/parseWorkbook';
+import { parseWorkbookJson, serializeBooks } from '..';
 
 const FUZZ_OPTIONS = { ...PROPERTY_OPTIONS, numRuns: 600 };
 const MAX_CELL_LENGTH = 50_000;

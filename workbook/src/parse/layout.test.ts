@@ -1,4 +1,4 @@
-import { catchIssues } from '../../../test/builders/handMadeWorkbook';
+import { catchIssues } from '../../../test/parseWorkbook';
 import { getWorkbookLayout } from './layout';
 
 const MASTER_TITLES = ['Company', 'Groups', 'Ledgers'];

@@ -1,4 +1,4 @@
-import { catchIssues } from '../../../test/builders/handMadeWorkbook';
+import { catchIssues } from '../../../test/parseWorkbook';
 import { parseManifest } from './manifest';
 
 const HEADER = ['sheet', 'rowCount', 'digest'];

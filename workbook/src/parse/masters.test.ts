@@ -1,8 +1,8 @@
 import {
   buildEditedSheets,
   buildSheets,
-  catchIssues,
 } from '../../../test/builders/handMadeWorkbook';
+import { catchIssues } from '../../../test/parseWorkbook';
 import { parseMasters } from './masters';
 
 function getMasterErrors(sheets) {

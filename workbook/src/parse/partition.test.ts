@@ -1,9 +1,8 @@
 import {
   buildEditedSheets,
   buildSheets,
-  getParseErrors,
 } from '../../../test/builders/handMadeWorkbook';
-import { parseWorkbook } from './workbook';
+import { getParseErrors, parseWorkbook } from '../../../test/parseWorkbook';
 
 function parseFirstVoucher(cellsBySheet) {
   return parseWorkbook(buildEditedSheets(cellsBySheet)).books.vouchers[0];

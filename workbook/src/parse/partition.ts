@@ -24,13 +24,6 @@ interface ParsedPartition {
   warnings: WorkbookIssue[];
 }
 
-/** What the partitions of one parse share. */
-interface PartitionContext {
-  knownIds: KnownIds;
-  seenVoucherIds: Set<string>;
-  issues: IssueCollector;
-}
-
 /** The value is null for a voucher whose row has an error. */
 type VouchersById = Map<string, Voucher | null>;
 
@@ -122,13 +115,13 @@ function checkVouchers(
   });
 }
 
-export function readPartition(
+function readPartition(
   sheets: WorkbookSheets,
   partitionName: string,
-  context: PartitionContext,
+  knownIds: KnownIds,
+  seenVoucherIds: Set<string>,
+  issues: IssueCollector,
 ): Voucher[] {
-  const { knownIds, seenVoucherIds, issues } = context;
-
   const voucherTable = readTable(sheets, VOUCHERS_SHEET, issues, partitionName);
   voucherTable.collectUniqueIds('id', seenVoucherIds);
   assertRowCountWithinLimit('Vouchers', seenVoucherIds.size);
@@ -174,11 +167,13 @@ export function parsePartition(
   seenVoucherIds: Set<string>,
 ): ParsedPartition {
   return collectIssues(issues => ({
-    vouchers: readPartition(sheets, partitionName, {
+    vouchers: readPartition(
+      sheets,
+      partitionName,
       knownIds,
       seenVoucherIds,
       issues,
-    }),
+    ),
     warnings: issues.warnings,
   }));
 }

@@ -4,7 +4,8 @@ import {
   PROPERTY_OPTIONS,
 } from '../../../test/builders/booksArbitrary';
 import { buildBooks } from '../../../test/builders/buildBooks';
-import { createManifestRows, parseWorkbook, serializeBooks } from '..';
+import { createManifestRows, serializeBooks } from '..';
+import { parseWorkbook } from '../../../test/parseWorkbook';
 import { groupVouchersByPartition } from './partitions';
 
 function buildTwoMonthBooks(mayAmount) {

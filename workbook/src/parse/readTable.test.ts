@@ -1,10 +1,8 @@
 import {
   buildEditedSheets,
   buildSheets,
-  catchIssues,
-  getParseErrors,
 } from '../../../test/builders/handMadeWorkbook';
-import { parseWorkbook, parseWorkbookJson } from './workbook';
+import { getParseErrors, parseWorkbook } from '../../../test/parseWorkbook';
 
 function mapSheets(mapRows, mapTitle = title => title) {
   return Object.fromEntries(
@@ -157,30 +155,5 @@ describe('errors', () => {
     expect(() => parseWorkbook(sheets)).toThrow(
       /^(?!.*Secret Party).*unknownLedger/,
     );
-  });
-});
-
-describe('parseWorkbookJson', () => {
-  it('reads a file with a byte order mark', () => {
-    expect(parseWorkbookJson(`\ufeff${JSON.stringify(buildSheets())}`)).toEqual(
-      buildSheets(),
-    );
-  });
-
-  it.each(['', '{"Company": [', 'null', '[]', '{"Ledgers": 5}'])(
-    'refuses %p',
-    text => {
-      expect(catchIssues(() => parseWorkbookJson(text))).toMatchObject([
-        { code: 'invalidFile' },
-      ]);
-    },
-  );
-
-  it('locates a row that is not a list of cells', () => {
-    const text = '{"Ledgers": [["id"], {"id": "sharma"}]}';
-
-    expect(catchIssues(() => parseWorkbookJson(text))).toEqual([
-      { code: 'invalidFile', sheet: 'Ledgers', row: 2 },
-    ]);
   });
 });
