@@ -12,15 +12,6 @@ export function createRawSql(text: string): SqlFragment {
   return { text, parameters: [] };
 }
 
-function convertToFragment(value: SqlFragment | string | number): SqlFragment {
-  if (typeof value === 'object') {
-    return value;
-  }
-  // Android binds the parameters of a SELECT as text.
-  const text = typeof value === 'number' ? 'CAST(? AS INTEGER)' : '?';
-  return { text, parameters: [value] };
-}
-
 /** A template tag that binds strings and integers as parameters, and inlines nested fragments. */
 export function sql(
   texts: TemplateStringsArray,
@@ -29,9 +20,16 @@ export function sql(
   let text = texts[0];
   const parameters: SqlValue[] = [];
   for (let index = 0; index < values.length; index++) {
-    const fragment = convertToFragment(values[index]);
-    text += fragment.text + texts[index + 1];
-    parameters.push(...fragment.parameters);
+    const value = values[index];
+    if (typeof value === 'object') {
+      text += value.text;
+      parameters.push(...value.parameters);
+    } else {
+      // Android binds the parameters of a SELECT as text.
+      text += typeof value === 'number' ? 'CAST(? AS INTEGER)' : '?';
+      parameters.push(value);
+    }
+    text += texts[index + 1];
   }
   return { text, parameters };
 }

@@ -188,6 +188,7 @@ export const BOOKS_INDEXES = [
   'CREATE INDEX vouchers_by_date ON vouchers (date, number_order)',
   'CREATE INDEX vouchers_by_type ON vouchers (type, date, number_order)',
   'CREATE INDEX vouchers_by_number ON vouchers (number COLLATE NOCASE)',
-  'CREATE INDEX entries_by_voucher ON entries (voucher_key)',
+  // With `amount`, the index covers the lookup of a statement row's particulars.
+  'CREATE INDEX entries_by_voucher ON entries (voucher_key, amount)',
   'CREATE INDEX inventory_lines_by_voucher ON inventory_lines (voucher_key)',
 ];

@@ -104,6 +104,12 @@ export function selectVouchersByNumber(
   );
 }
 
+/** True if `key` starts at least `count` integers of `number_order`. The first GLOB only rejects rows faster. */
+function buildOccurrenceCondition(key: string, count: number): SqlFragment {
+  return sql`number_order GLOB ${`*${key}`.repeat(count) + '*'}
+    AND ' ' || number_order GLOB ${`*[^0-9]${key}`.repeat(count) + '*'}`;
+}
+
 /**
  * True if the number contains `numeral` as whole integers, and not only in its financial year:
  * `26` matches `INV/026` and `26-27/26`, but neither `260` nor `26-27/9`.
@@ -115,11 +121,8 @@ function buildNumeralCondition(numeral: string): SqlFragment {
       label => sql`instr(number_order, ${getNumberOrder(label)}) = 0`,
     ),
   );
-  const occursTwice = sql`number_order GLOB ${`*${key}*${key}*`}`;
-  // The first condition follows from the last, and rejects most rows much faster.
-  return sql`instr(number_order, ${key}) > 0
-    AND (${hasNoYearLabel} OR ${occursTwice})
-    AND ' ' || number_order GLOB ${`*[^0-9]${key}*`}`;
+  return sql`instr(number_order, ${key}) > 0 AND CASE WHEN ${hasNoYearLabel}
+    THEN ${buildOccurrenceCondition(key, 1)} ELSE ${buildOccurrenceCondition(key, 2)} END`;
 }
 
 /** Returns the newest vouchers whose number has every one of `numerals`. The scan reads only an index. */

@@ -1,7 +1,13 @@
 import type { EpochDay, VoucherType } from '@lekhapal/workbook';
 import type { Period } from '../../accounting/periods';
 import type { SqlReader } from '../../platform/sqlite';
-import { joinValues, selectRows, sql, type SqlFragment } from '../sqlFragment';
+import {
+  joinConditions,
+  joinValues,
+  selectRows,
+  sql,
+  type SqlFragment,
+} from '../sqlFragment';
 import { buildVoucherSearchCondition } from './voucherSearch';
 
 /** The entries of one ledger or the inventory lines of one item, which a report lists by voucher. */
@@ -45,25 +51,23 @@ interface KeysetRange {
   limit: number;
 }
 
-function buildCursorCondition(key: VoucherSortKey | null): SqlFragment {
-  return key
-    ? sql`(voucher.date, voucher.number_order, voucher.voucher_id)
-      > (${key.date}, ${key.numberOrder}, ${key.voucherId})`
-    : sql`1`;
-}
-
 /** Returns the clauses from FROM to HAVING that group the lines by voucher, in index order. */
 function buildVoucherGroups(
   source: LineSource,
-  { searchText = '', voucherType }: VoucherRowFilter,
+  { searchText, voucherType }: VoucherRowFilter,
   rangeCondition: SqlFragment,
 ): SqlFragment {
-  return sql`FROM ${source.table} AS line
+  const lineCondition = joinConditions([
+    source.condition,
+    rangeCondition,
+    voucherType !== undefined && sql`voucher.type = ${voucherType}`,
+  ]);
+  const groups = sql`FROM ${source.table} AS line
     CROSS JOIN vouchers AS voucher ON voucher.voucher_key = line.voucher_key
-    WHERE ${source.condition} AND ${rangeCondition}
-      AND ${voucherType ? sql`voucher.type = ${voucherType}` : sql`1`}
-    GROUP BY line.date, line.voucher_key
-    HAVING ${buildVoucherSearchCondition(searchText, sql`sum(${source.amount})`)}`;
+    WHERE ${lineCondition} GROUP BY line.date, line.voucher_key`;
+  return searchText
+    ? sql`${groups} HAVING ${buildVoucherSearchCondition(searchText, sql`sum(${source.amount})`)}`
+    : groups;
 }
 
 /** Ends the range on the first day that fills the page, so that SQLite sorts only a few days. */
@@ -74,10 +78,14 @@ function buildPageCondition(
 ): SqlFragment {
   const { from, to } = filter.period;
   const isAfterCursorDate = sql`line.date BETWEEN ${after ? after.date + 1 : from} AND ${to}`;
-  return sql`line.date BETWEEN ${after?.date ?? from} AND coalesce((
+  const isInDateRange = sql`line.date BETWEEN ${after?.date ?? from} AND coalesce((
       SELECT line.date ${buildVoucherGroups(source, filter, isAfterCursorDate)}
       ORDER BY line.date, line.voucher_key LIMIT 1 OFFSET ${limit - 1}
-    ), ${to}) AND ${buildCursorCondition(after)}`;
+    ), ${to})`;
+  return after
+    ? sql`${isInDateRange} AND (voucher.date, voucher.number_order, voucher.voucher_id)
+      > (${after.date}, ${after.numberOrder}, ${after.voucherId})`
+    : isInDateRange;
 }
 
 /** Returns one row for each voucher, by date, number and id. Without `range` it returns all of them. */

@@ -1,3 +1,4 @@
+import { compareText } from '../../accounting/compareText';
 import type { OutstandingRow } from './outstandingReport';
 
 export const OUTSTANDING_SORT_KEYS = ['amount', 'age', 'name'] as const;
@@ -5,10 +6,6 @@ export const OUTSTANDING_SORT_KEYS = ['amount', 'age', 'name'] as const;
 export type OutstandingSortKey = (typeof OUTSTANDING_SORT_KEYS)[number];
 
 type RowComparator = (first: OutstandingRow, second: OutstandingRow) => number;
-
-function compareText(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
-}
 
 const COMPARATORS: Record<OutstandingSortKey, RowComparator> = {
   amount: (first, second) => Math.abs(second.amount) - Math.abs(first.amount),

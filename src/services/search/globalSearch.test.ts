@@ -90,7 +90,8 @@ it.each([
 ])(
   'finds only one invoice for %j in the series %s',
   async (searchText, series, expectedSerial) => {
-    const vouchers = Array.from({ length: 100 }, (_, serial) =>
+    const serials = [...Array(100).keys(), 10226];
+    const vouchers = serials.map(serial =>
       createVoucher('sales', '2026-05-01', series.replace('#', serial)),
     );
     const books = buildBooks({
