@@ -6,9 +6,11 @@ const SETTING_NAMES = [
   'EXPORTER_GOOGLE_CLIENT_SECRET',
 ];
 
+const [outputPath = 'dist/lekhapal-exporter.mjs'] = process.argv.slice(2);
+
 await build({
   entryPoints: ['src/main.ts'],
-  outfile: 'dist/lekhapal-exporter.mjs',
+  outfile: outputPath,
   bundle: true,
   platform: 'node',
   target: 'node20',

@@ -1,20 +1,17 @@
-import { execFileSync, execSync } from 'node:child_process';
-import { copyFile, readFile, writeFile } from 'node:fs/promises';
+import { execFileSync } from 'node:child_process';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { BASE_MASTERS_FILE } from './tallyFiles';
 import { runInTemporaryDirectory } from './temporaryDirectory';
 
-const PROJECT_DIRECTORY = join(__dirname, '../..');
+const EXPORTER_DIRECTORY = join(__dirname, '../../exporter');
 
 it('builds one file that runs with Node alone, outside the checkout', () =>
   runInTemporaryDirectory(async directory => {
-    execSync('npm run -s build:exporter', {
-      cwd: PROJECT_DIRECTORY,
-      stdio: 'pipe',
-    });
-    await copyFile(
-      join(PROJECT_DIRECTORY, 'exporter/dist/lekhapal-exporter.mjs'),
-      join(directory, 'exporter.mjs'),
+    execFileSync(
+      process.execPath,
+      ['build.mjs', join(directory, 'exporter.mjs')],
+      { cwd: EXPORTER_DIRECTORY, stdio: 'pipe' },
     );
     await writeFile(
       join(directory, 'Master.xml'),
