@@ -10,6 +10,8 @@ export interface FakeCompany {
   alterIdsByVoucherId: Map<string, number>;
   /** Items that are absent use average cost. */
   costingMethodsByItemId: Map<string, string>;
+  /** All stock is in this godown. */
+  godownName: string;
 }
 
 export function createFakeCompany(books: Books): FakeCompany {
@@ -21,6 +23,7 @@ export function createFakeCompany(books: Books): FakeCompany {
       books.vouchers.map((voucher, index) => [voucher.id, index + 1]),
     ),
     costingMethodsByItemId: new Map(),
+    godownName: 'Main Location',
   };
 }
 
@@ -56,11 +59,11 @@ export function renameMaster(
   masterId: string,
   name: string,
 ): void {
-  for (const master of [
-    ...company.books.ledgers,
-    ...company.books.stockItems,
-  ]) {
-    master.name = master.id === masterId ? name : master.name;
+  const { ledgers, stockItems } = company.books;
+  for (const master of [...ledgers, ...stockItems]) {
+    if (master.id === masterId) {
+      master.name = name;
+    }
   }
   company.masterAlterId += 1;
 }

@@ -40,7 +40,8 @@ export function buildCompanyObject({
     STARTINGFROM: formatTallyDate(company.fyStart),
     BOOKSFROM: formatTallyDate(company.booksFrom),
     LASTVOUCHERDATE: formatTallyDate(getLastVoucherDate(books)),
-    ALTVCHID: voucherAlterId,
+    // Tally has no voucher counter for a company that has never held a voucher.
+    ALTVCHID: voucherAlterId || undefined,
     ALTMSTID: masterAlterId,
     ISINTEGRATED: company.inventoryIntegrated,
     ADDRESS: company.address?.split('\n'),
@@ -184,4 +185,5 @@ export const MASTER_BUILDERS: Record<
       PARENT: group.parentName ?? ROOT_NAME,
     })),
   StockItem: buildStockItems,
+  Godown: ({ godownName }) => [{ NAME: godownName, GUID: 'godown' }],
 };

@@ -83,6 +83,7 @@ function buildItemLine(
   line: InventoryLine,
   type: VoucherType,
   item: StockItem | undefined,
+  godownName: string,
 ): TallyFields {
   const isReturn = type === 'creditNote' || type === 'debitNote';
   const isInward = (line.direction === 'in') !== isReturn;
@@ -100,7 +101,7 @@ function buildItemLine(
     ),
     BILLEDQTY: formatTallyQuantity(line.quantity, item?.unit),
     BATCHALLOCATIONS: [
-      { GODOWNNAME: 'Main Location', TRACKINGNUMBER: '\x04 Not Applicable' },
+      { GODOWNNAME: godownName, TRACKINGNUMBER: '\x04 Not Applicable' },
     ],
     RATEDETAILS: buildRateDetails(line.gstRate),
   };
@@ -131,7 +132,7 @@ function buildPrintFields({
 
 /** Returns a function that builds a voucher with the masters' current names, and with lines only if `hasLines`. */
 export function createVoucherBuilder(
-  { books, alterIdsByVoucherId }: FakeCompany,
+  { books, alterIdsByVoucherId, godownName }: FakeCompany,
   hasLines: boolean,
   unusedFieldCount: number,
 ): (voucher: Voucher) => TallyFields {
@@ -163,7 +164,12 @@ export function createVoucherBuilder(
       })),
       ALLINVENTORYENTRIES: inventoryLines.map(line => ({
         ...unusedFields,
-        ...buildItemLine(line, voucher.type, itemsById.get(line.itemId)),
+        ...buildItemLine(
+          line,
+          voucher.type,
+          itemsById.get(line.itemId),
+          godownName,
+        ),
       })),
     };
   };

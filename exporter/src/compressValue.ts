@@ -3,16 +3,13 @@ import { constants, deflateSync, inflateSync } from 'node:zlib';
 /** Rebuilds a value that is not kept as objects. */
 export type Loader<Value> = () => Value;
 
-function createLoader<Value>(compressedJson: Buffer): Loader<Value> {
-  return () => JSON.parse(inflateSync(compressedJson).toString());
-}
-
 /**
  * Keeps `value` as compressed JSON outside the heap. As objects, 100,000 vouchers and their sheets
  * would need over 1 GB, so each stage of the exporter loads one month at a time.
  */
 export function compressValue<Value>(value: Value): Loader<Value> {
-  return createLoader(
-    deflateSync(JSON.stringify(value), { level: constants.Z_BEST_SPEED }),
-  );
+  const compressedJson = deflateSync(JSON.stringify(value), {
+    level: constants.Z_BEST_SPEED,
+  });
+  return () => JSON.parse(inflateSync(compressedJson).toString());
 }

@@ -1,5 +1,6 @@
 export const EXIT_CODES = {
   invalidData: 1,
+  system: 1,
   usage: 2,
   tally: 3,
   google: 4,
@@ -30,7 +31,7 @@ export function convertToExportError(error: unknown): ExportError {
   }
   const { message, stack } = error as Error;
   return new ExportError(
-    'invalidData',
+    'system',
     `The export failed: ${getErrorCode(error) ? message : stack}`,
   );
 }

@@ -109,7 +109,7 @@ describe('with a running Tally', () => {
     },
   );
 
-  it('gives up on books that change during every read', async () => {
+  it('fails for books that change during every read', async () => {
     fixture.tally.interceptRequest = () =>
       deleteVoucher(fixture.company, 'receipt');
 
@@ -191,7 +191,7 @@ describe('with --xml', () => {
 
   it('does not replace a workbook in Drive by default', async () => {
     await fixture.exportBooks(args);
-    await writeFile(vouchersPath, renderFile());
+    await writeFile(vouchersPath, renderFile(renderSale(1), renderSale(2)));
 
     await expectFailure(args, 2, /Add --replace/);
     expect(fixture.getDriveBooks().vouchers).toHaveLength(1);
@@ -199,10 +199,10 @@ describe('with --xml', () => {
 
   it('replaces a workbook in Drive with --replace', async () => {
     await fixture.exportBooks(args);
-    await writeFile(vouchersPath, renderFile());
+    await writeFile(vouchersPath, renderFile(renderSale(1), renderSale(2)));
 
     await fixture.exportBooks([...args, '--replace']);
 
-    expect(fixture.getDriveBooks().vouchers).toEqual([]);
+    expect(fixture.getDriveBooks().vouchers).toHaveLength(2);
   });
 });

@@ -149,7 +149,9 @@ function createEditsArbitrary(indexCount, valueArbitrary) {
 }
 
 it('converts the file that is mutated below', async () => {
-  expect((await convertFiles([VALID_FILE])).vouchers).toHaveLength(3);
+  const { vouchers } = await convertFiles([VALID_FILE]);
+
+  expect(vouchers).toHaveLength(3);
 });
 
 describe('gives a result or a located error', () => {

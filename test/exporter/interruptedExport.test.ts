@@ -19,7 +19,9 @@ async function runKilledExport(lastIndex) {
       return index === lastIndex ? 'disconnectAfterApply' : 'disconnect';
     }
   });
-  expect((await fixture.runCommand()).exitCode).toBe(4);
+  const { exitCode } = await fixture.runCommand();
+
+  expect(exitCode).toBe(4);
   fixture.google.setInterceptor(null);
 }
 
@@ -83,7 +85,9 @@ describe('an update', () => {
       );
 
       expect(['synced', 'exportInProgress']).toContain(outcome);
-      expect((await getSharmaStatement(company)).closingBalance).toBe(1400);
+      const { closingBalance } = await getSharmaStatement(company);
+
+      expect(closingBalance).toBe(1400);
     },
   );
 
@@ -96,7 +100,9 @@ describe('an update', () => {
       await fixture.exportBooks();
       await syncPhone();
 
-      expect((await getSharmaStatement(company)).closingBalance).toBe(2000);
+      const { closingBalance } = await getSharmaStatement(company);
+
+      expect(closingBalance).toBe(2000);
     },
   );
 

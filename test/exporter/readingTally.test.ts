@@ -8,7 +8,13 @@ import {
 import { formatIsoDate, parseIsoDate } from '../../src/accounting/dates';
 import { generateBooks } from '../../src/demo/generateBooks';
 import { isFullVoucherRequest, setUpExporter } from './setUpExporter';
-import { buildSale, buildTradingBooks } from './tradingBooks';
+import {
+  buildSale,
+  buildTradingBooks,
+  buildUnbalancedBooks,
+} from './tradingBooks';
+
+const MONTHS_WITH_ITEMS = ['2026-03', '2026-04', '2026-06'];
 
 const fixture = setUpExporter();
 
@@ -23,60 +29,62 @@ function listDriveVoucherDates(voucherId) {
     .map(({ date }) => formatIsoDate(date));
 }
 
-describe('a first export', () => {
-  it('reads back the masters and vouchers that Tally holds', async () => {
-    const books = generateBooks({
-      seed: 5,
-      today: parseIsoDate('2026-10-01'),
-      voucherCount: 300,
-    });
-    const indexVouchers = vouchers =>
-      Object.fromEntries(
-        vouchers.map(
-          ({
-            id,
-            type,
-            number,
-            date,
-            narration,
-            entries,
-            inventoryLines,
-            printDetails,
-          }) => [
-            id,
-            [
-              type,
-              number,
-              date,
-              narration,
-              entries,
-              inventoryLines.map(line => [
-                line.itemId,
-                line.stockQuantity,
-                line.amount,
-              ]),
-              printDetails?.qrPayload,
-              printDetails?.consignee,
-            ],
-          ],
-        ),
-      );
+/** Indexes by id the fields of each voucher that the fake Tally serves. */
+function indexServedFields(vouchers) {
+  return Object.fromEntries(
+    vouchers.map(voucher => [
+      voucher.id,
+      {
+        type: voucher.type,
+        number: voucher.number,
+        date: voucher.date,
+        narration: voucher.narration,
+        entries: voucher.entries,
+        itemLines: voucher.inventoryLines.map(line => [
+          line.itemId,
+          line.stockQuantity,
+          line.amount,
+        ]),
+        qrPayload: voucher.printDetails?.qrPayload,
+        consignee: voucher.printDetails?.consignee,
+      },
+    ]),
+  );
+}
+
+describe('an export of the sample company', () => {
+  const books = generateBooks({
+    seed: 5,
+    today: parseIsoDate('2026-10-01'),
+    voucherCount: 300,
+  });
+  let exportedBooks;
+
+  beforeEach(async () => {
     fixture.openCompany(books);
-
     await fixture.exportBooks();
+    exportedBooks = fixture.getDriveBooks();
+  });
 
-    const exported = fixture.getDriveBooks();
-    expect(books.company).toMatchObject(exported.company);
-    expect([exported.groups, exported.ledgers, exported.stockItems]).toEqual([
+  it('has the company and masters that Tally holds', () => {
+    const { company, groups, ledgers, stockItems } = exportedBooks;
+
+    expect(books.company).toMatchObject(company);
+    expect([groups, ledgers, stockItems]).toEqual([
       books.groups,
       books.ledgers,
       books.stockItems,
     ]);
-    expect(indexVouchers(exported.vouchers)).toEqual(
-      indexVouchers(books.vouchers),
-    );
   });
 
+  it('has the vouchers that Tally holds', () => {
+    expect(indexServedFields(exportedBooks.vouchers)).toEqual(
+      indexServedFields(books.vouchers),
+    );
+  });
+});
+
+describe('a first export', () => {
   it("reads the company's GSTIN from its tax registration", async () => {
     fixture.openCompany(buildTradingBooks({ gstin: '27AAAAA0000A1Z5' }));
 
@@ -137,19 +145,24 @@ describe('a first export', () => {
   });
 
   it('reports the progress of each month', async () => {
-    expect((await fixture.runCommand()).output).toContain(
-      'Test Traders: Reading March 2026 (vouchers: 2)',
-    );
+    const { output } = await fixture.runCommand();
+
+    expect(output).toContain('Test Traders: Reading March 2026 (vouchers: 2)');
   });
 });
 
 describe('a later export', () => {
   beforeEach(() => fixture.exportBooks());
 
-  it('requests no month and no balances if nothing changed', async () => {
+  it('requests no month if nothing changed', async () => {
     await fixture.exportBooks();
 
     expect(fixture.listRequestedMonths()).toEqual([]);
+  });
+
+  it('requests no balances if nothing changed', async () => {
+    await fixture.exportBooks();
+
     expect(
       fixture.tally.requests.filter(request =>
         request.tags.includes('CLOSINGBALANCE'),
@@ -173,7 +186,7 @@ describe('a later export', () => {
 
   it.each([
     ['Gupta', ['2026-04']],
-    ['Bolt', ['2026-03', '2026-04', '2026-06']],
+    ['Bolt', MONTHS_WITH_ITEMS],
   ])(
     'requests only the months that use %s after it is renamed',
     async (masterId, expectedMonths) => {
@@ -184,6 +197,22 @@ describe('a later export', () => {
       expect(fixture.listRequestedMonths()).toEqual(expectedMonths);
     },
   );
+
+  it('requests the months that use a godown after it is renamed', async () => {
+    fixture.company.godownName = 'Shop';
+
+    await fixture.exportBooks();
+
+    expect(fixture.listRequestedMonths()).toEqual(MONTHS_WITH_ITEMS);
+  });
+
+  it('requests the months that use a unit after it is renamed', async () => {
+    fixture.company.books.stockItems[0].unit = 'Pcs';
+
+    await fixture.exportBooks();
+
+    expect(fixture.listRequestedMonths()).toEqual(MONTHS_WITH_ITEMS);
+  });
 
   it('requests a month again if its cache file is corrupt', async () => {
     const [companyDirectory] = await readdir(join(fixture.directory, 'cache'));
@@ -230,7 +259,7 @@ describe('with two companies open', () => {
   });
 
   it('exports the second when the first fails', async () => {
-    fixture.company.books.vouchers[0].entries.pop();
+    fixture.company.books = buildUnbalancedBooks();
 
     const result = await fixture.runCommand();
 
@@ -246,9 +275,9 @@ describe('with two companies open', () => {
   it('refuses two copies that would share a workbook', async () => {
     fixture.tally.companies[1].books.company.companyId = 'test-company';
 
-    expect((await fixture.runCommand()).errorOutput).toContain(
-      'is a copy of this company',
-    );
+    const { errorOutput } = await fixture.runCommand();
+
+    expect(errorOutput).toContain('is a copy of this company');
     expect(listCompanyNames()).toEqual([]);
   });
 });

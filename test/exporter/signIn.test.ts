@@ -85,7 +85,9 @@ it('ignores a redirect that carries another state', async () => {
     await approveSignIn(url, TEST_USER.email);
   };
 
-  expect((await fixture.runCommand([], { openBrowser })).exitCode).toBe(0);
+  const { exitCode } = await fixture.runCommand([], { openBrowser });
+
+  expect(exitCode).toBe(0);
 });
 
 it('names the missing settings when it has no OAuth client', async () => {
@@ -94,7 +96,7 @@ it('names the missing settings when it has no OAuth client', async () => {
     clientId: undefined,
   };
 
-  expect((await fixture.runCommand([], { google })).errorOutput).toContain(
-    'EXPORTER_GOOGLE_CLIENT_ID',
-  );
+  const { errorOutput } = await fixture.runCommand([], { google });
+
+  expect(errorOutput).toContain('EXPORTER_GOOGLE_CLIENT_ID');
 });

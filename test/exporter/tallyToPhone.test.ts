@@ -46,7 +46,9 @@ it('matches Tally on every item and ledger of the sample company but Profit & Lo
 
   const [company] = await exportAndSync();
 
-  expect((await compareWithTally(company)).uncheckedCount).toBe(1);
+  const { uncheckedCount } = await compareWithTally(company);
+
+  expect(uncheckedCount).toBe(1);
 });
 
 it('opens a later --books-from with the balances of that day', async () => {
@@ -79,13 +81,17 @@ describe('after a first export', () => {
       buildSale('june-sale', '2026-06-15', 700, { number: '2' }),
     );
 
-    expect((await getExportedStatement()).closingBalance).toBe(1900);
+    const { closingBalance } = await getExportedStatement();
+
+    expect(closingBalance).toBe(1900);
   });
 
   it('shows a backdated voucher and the vouchers that it renumbers', async () => {
     insertVoucher(fixture.company, buildSale('backdated', '2025-12-01', 100));
 
-    expect((await getExportedStatement()).rows).toEqual([
+    const { rows } = await getExportedStatement();
+
+    expect(rows).toEqual([
       ['1', 100],
       ['2', 500],
       ['3', 200],
@@ -96,7 +102,9 @@ describe('after a first export', () => {
   it('removes a deleted voucher', async () => {
     deleteVoucher(fixture.company, 'june-sale');
 
-    expect((await getExportedStatement()).closingBalance).toBe(1200);
+    const { closingBalance } = await getExportedStatement();
+
+    expect(closingBalance).toBe(1200);
   });
 
   it('stops counting a cancelled voucher', async () => {
@@ -105,7 +113,9 @@ describe('after a first export', () => {
       buildSale('march-sale', '2026-03-10', 500, { cancelled: true }),
     );
 
-    expect((await getExportedStatement()).closingBalance).toBe(900);
+    const { closingBalance } = await getExportedStatement();
+
+    expect(closingBalance).toBe(900);
   });
 
   it('keeps the vouchers of a renamed ledger', async () => {
@@ -133,7 +143,9 @@ describe('after a first export', () => {
     await exportAndSync();
     fixture.tally.companies = [backup];
 
-    expect((await getExportedStatement()).closingBalance).toBe(1400);
+    const { closingBalance } = await getExportedStatement();
+
+    expect(closingBalance).toBe(1400);
   });
 
   it('shows a voucher that reuses a GUID and ALTERID after a restore', async () => {
@@ -143,7 +155,9 @@ describe('after a first export', () => {
     fixture.tally.companies = [backup];
     saveVoucher(backup, buildSale('reused', '2026-09-01', 100));
 
-    expect((await getExportedStatement()).closingBalance).toBe(1500);
+    const { closingBalance } = await getExportedStatement();
+
+    expect(closingBalance).toBe(1500);
   });
 
   it('keeps both years of a split company', async () => {

@@ -6,7 +6,7 @@ const LEDGERS = {
   Capital: { group: 'Capital Account', openingBalance: -1800 },
 };
 
-function describeSale(id, date, rupees) {
+function defineSale(id, date, rupees) {
   return {
     id,
     date,
@@ -20,7 +20,7 @@ function describeSale(id, date, rupees) {
 export function buildSale(id, date, rupees, fields = {}) {
   return buildBooks({
     ledgers: LEDGERS,
-    vouchers: [{ ...describeSale(id, date, rupees), ...fields }],
+    vouchers: [{ ...defineSale(id, date, rupees), ...fields }],
   }).vouchers[0];
 }
 
@@ -34,7 +34,7 @@ export function buildTradingBooks(company = {}) {
       { ledger: 'Sharma', billRef: 'OLD', date: '2025-03-01', amount: 1000 },
     ],
     vouchers: [
-      describeSale('march-sale', '2026-03-10', 500),
+      defineSale('march-sale', '2026-03-10', 500),
       {
         id: 'transfer',
         date: '2026-03-31',
@@ -47,7 +47,7 @@ export function buildTradingBooks(company = {}) {
         entries: { Gupta: -1600, Purchases: 1600 },
         items: [{ item: 'Bolt', quantity: 20, rate: 80 }],
       },
-      describeSale('june-sale', '2026-06-15', 200),
+      defineSale('june-sale', '2026-06-15', 200),
       {
         id: 'receipt',
         date: '2026-08-01',
@@ -56,4 +56,11 @@ export function buildTradingBooks(company = {}) {
       },
     ],
   });
+}
+
+/** The March sale lacks its credit entry. */
+export function buildUnbalancedBooks() {
+  const books = buildTradingBooks();
+  books.vouchers[0].entries.pop();
+  return books;
 }

@@ -60,7 +60,7 @@ it.each([
   },
 );
 
-it('exports every voucher once the responses are whole again', async () => {
+it('exports every voucher once the responses are complete again', async () => {
   truncateResponses(isVoucherRequest);
   await fixture.runCommand();
   truncateResponses(() => false);

@@ -1,8 +1,10 @@
 import { parseExportStatus } from '@lekhapal/workbook';
-import { deleteVoucher } from '../../dev/tally/fakeCompany';
+import { createFakeCompany, deleteVoucher } from '../../dev/tally/fakeCompany';
 import { startFakeTally } from '../../dev/tally/startFakeTally';
 import { MILLISECONDS_PER_DAY } from '../../src/accounting/dates';
+import { findFreePort } from './findFreePort';
 import { setUpExporter } from './setUpExporter';
+import { buildTradingBooks, buildUnbalancedBooks } from './tradingBooks';
 
 const INTERVAL_MS = 5 * 60_000;
 
@@ -29,16 +31,46 @@ it('exports a change at the next check', async () => {
   expect(fixture.getDriveBooks().vouchers).toHaveLength(4);
 });
 
-it('asks Tally only for its counters, and Google nothing, while the books are unchanged', async () => {
-  await runWatch(() => {
-    fixture.tally.requests.length = 0;
-    fixture.google.requests.length = 0;
-  });
+it.each([
+  ['were exported', buildTradingBooks],
+  ['have no voucher yet', () => ({ ...buildTradingBooks(), vouchers: [] })],
+  ['were refused', buildUnbalancedBooks],
+])(
+  'requests only the company list for unchanged books that %s',
+  async (_, buildBooks) => {
+    fixture.openCompany(buildBooks());
 
-  expect(fixture.tally.requests.map(request => request.type)).toEqual([
-    'Company',
-  ]);
-  expect(fixture.google.requests).toEqual([]);
+    await runWatch(fixture.clearRequests);
+
+    expect([
+      ...fixture.tally.requests,
+      ...fixture.google.requests,
+    ]).toMatchObject([{ type: 'Company' }]);
+  },
+);
+
+it('exports refused books once they are corrected', async () => {
+  fixture.openCompany(buildUnbalancedBooks());
+
+  await runWatch(() => deleteVoucher(fixture.company, 'march-sale'));
+
+  expect(fixture.getDriveBooks().vouchers).toHaveLength(4);
+});
+
+it('exports a company again after a restored copy overwrote its workbook', async () => {
+  const copy = createFakeCompany(buildTradingBooks({ name: 'Backup' }));
+  deleteVoucher(copy, 'receipt');
+
+  await runWatch(
+    () => {
+      fixture.tally.companies = [copy];
+    },
+    () => {
+      fixture.tally.companies = [fixture.company];
+    },
+  );
+
+  expect(fixture.getDriveBooks().vouchers).toHaveLength(5);
 });
 
 it('renews exportedAt on a new day', async () => {
@@ -78,7 +110,7 @@ it('exports a change that was made during a Google outage', async () => {
   expect(fixture.getDriveBooks().vouchers).toHaveLength(4);
 });
 
-it('reports a lasting problem once', async () => {
+it('reports a persistent error once', async () => {
   fixture.tally.companies = [];
 
   const { errorOutput } = await runWatch(
@@ -90,6 +122,7 @@ it('reports a lasting problem once', async () => {
 });
 
 it('refuses a second exporter while it runs', async () => {
+  fixture.exporterDependencies.lockPort = await findFreePort();
   let secondResult;
 
   await runWatch(async () => {

@@ -65,13 +65,15 @@ describe('a first export', () => {
   it('refuses text that is too long for a cell before it creates a file', async () => {
     editJuneSale({ narration: 'n'.repeat(50_001) });
 
-    expect((await fixture.runCommand()).errorOutput).toContain(
+    const { errorOutput } = await fixture.runCommand();
+
+    expect(errorOutput).toContain(
       'Vouchers 2026-06: the narration of "2" is longer than the 50,000',
     );
     expect(fixture.google.files.listFiles()).toEqual([]);
   });
 
-  it('waits for a quota that is used up', async () => {
+  it('retries after the quota is exceeded', async () => {
     fixture.google.setQuotas({ perUser: 1, perProject: 300 });
 
     await fixture.exportBooks();
@@ -213,14 +215,23 @@ describe('a later export', () => {
     expect(fixture.getSheets()['My notes']).toEqual([['Call Gupta']]);
   });
 
-  it('refuses to pass the cell limit, writes nothing and suggests --books-from', async () => {
-    addOwnerSheet(1_000_000);
-    editJuneSale({ narration: 'Edited' });
+  describe('that would exceed the cell limit', () => {
+    beforeEach(() => {
+      addOwnerSheet(1_000_000);
+      editJuneSale({ narration: 'Edited' });
+    });
 
-    expect((await fixture.runCommand()).errorOutput).toMatch(
-      /allows 1,00,00,000\..*--books-from/,
-    );
-    expect(fixture.listWrittenTitles()).toEqual([]);
+    it('suggests --books-from', async () => {
+      const { errorOutput } = await fixture.runCommand();
+
+      expect(errorOutput).toMatch(/allows 1,00,00,000\..*--books-from/);
+    });
+
+    it('writes nothing', async () => {
+      await fixture.runCommand();
+
+      expect(fixture.listWrittenTitles()).toEqual([]);
+    });
   });
 
   it('follows a renamed company in the same file', async () => {
@@ -234,7 +245,7 @@ describe('a later export', () => {
     expect(fixture.getDriveBooks().company.name).toBe('New Name');
   });
 
-  it('creates a new workbook if the old one is in the bin', async () => {
+  it('creates a new workbook if the old one is trashed', async () => {
     fixture.getFile().trashed = true;
 
     await fixture.exportBooks();
@@ -246,8 +257,8 @@ describe('a later export', () => {
     fixture.getFile().sheets.find(sheet => sheet.title === 'Company').rows[1] =
       ['formatVersion', 2];
 
-    expect((await fixture.runCommand()).errorOutput).toContain(
-      'Update the exporter',
-    );
+    const { errorOutput } = await fixture.runCommand();
+
+    expect(errorOutput).toContain('Update the exporter');
   });
 });

@@ -59,9 +59,9 @@ it("has Tally's own groups as the predefined ones", async () => {
       ])
       .sort();
 
-  expect(
-    describeGroups((await convertSample('statement-groups-fy-live')).groups),
-  ).toEqual(describeGroups(PREDEFINED_GROUPS));
+  const { groups } = await convertSample('statement-groups-fy-live');
+
+  expect(describeGroups(groups)).toEqual(describeGroups(PREDEFINED_GROUPS));
 });
 
 describe('ledgers', () => {
@@ -90,12 +90,9 @@ describe('ledgers', () => {
     ['G1 Party C Unregistered', undefined],
     ['G1 Party D Two GSTINs', '29ZZZZZ0000Z1Z5'],
   ])('give %s the GSTIN %s', async (name, gstin) => {
-    expect(
-      findByName(
-        (await convertSample('party-masters-gst-registrations')).ledgers,
-        name,
-      ).gstin,
-    ).toBe(gstin);
+    const { ledgers } = await convertSample('party-masters-gst-registrations');
+
+    expect(findByName(ledgers, name).gstin).toBe(gstin);
   });
 
   it.each([
@@ -177,9 +174,11 @@ it.each([
 
 describe('stock', () => {
   it('has three primary groups', async () => {
-    expect(
-      (await convertSample('masters-stock-groups-shape-lab-live')).stockGroups,
-    ).toEqual([
+    const { stockGroups } = await convertSample(
+      'masters-stock-groups-shape-lab-live',
+    );
+
+    expect(stockGroups).toEqual([
       { name: 'Finished Kits' },
       { name: 'Packaging' },
       { name: 'Raw Chemicals' },

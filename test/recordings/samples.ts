@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { findAll } from '../../exporter/src/xml/element';
+import { findDescendants } from '../../exporter/src/xml/element';
 import { parseIsoDate } from '../../src/accounting/dates';
 import { convertFiles, renderFile, renderLedger } from '../exporter/tallyFiles';
 import { getRecordingPath, listElements } from './recordingFiles';
@@ -19,7 +19,9 @@ export function listSampleElements(sampleName, tag) {
 /** Converts a sample with `otherContents`. No sample has its vouchers' ledgers, so this adds them under Suspense A/c. */
 export async function convertSample(sampleName, ...otherContents) {
   const ledgerNames = (await listSampleElements(sampleName, 'VOUCHER'))
-    .flatMap(voucher => findAll(voucher, 'ALLLEDGERENTRIES.LIST', 'LEDGERNAME'))
+    .flatMap(voucher =>
+      findDescendants(voucher, 'ALLLEDGERENTRIES.LIST', 'LEDGERNAME'),
+    )
     .map(field => field.text);
   const ledgersFile = renderFile(
     ...ledgerNames.map(name => renderLedger(name, 'Suspense A/c')),

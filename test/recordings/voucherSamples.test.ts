@@ -80,9 +80,9 @@ it.each([
   ['register-window-sales-day-live', 2, 12],
   ['register-window-taxed-sales-day-live', 1, 100],
 ])('%s sells %i at %i', async (sampleName, quantity, rate) => {
-  expect(
-    (await convertSample(sampleName)).vouchers[0].inventoryLines,
-  ).toMatchObject([
+  const { vouchers } = await convertSample(sampleName);
+
+  expect(vouchers[0].inventoryLines).toMatchObject([
     {
       itemId: 'Lab Item 11',
       direction: 'out',
@@ -94,10 +94,11 @@ it.each([
 });
 
 it('reads a cancelled purchase with no lines', async () => {
-  expect(
-    (await convertSample('cancelled-purchase-day-voucher-window-response'))
-      .vouchers,
-  ).toMatchObject([
+  const { vouchers } = await convertSample(
+    'cancelled-purchase-day-voucher-window-response',
+  );
+
+  expect(vouchers).toMatchObject([
     { type: 'purchase', number: '9', cancelled: true, entries: [] },
   ]);
 });

@@ -1,44 +1,14 @@
 import { formatTimestamp } from '../../../src/accounting/dates';
-import {
-  buildWorkbook,
-  type ExportedWorkbook,
-} from '../conversion/buildWorkbook';
+import { buildWorkbook } from '../conversion/buildWorkbook';
 import type { ExporterDependencies } from '../dependencies';
-import { writeWorkbookFile } from '../files/writeWorkbookFile';
-import { connectToGoogle } from '../google/connection';
-import { writeDriveWorkbook } from '../google/writeDriveWorkbook';
 import type { CompanyRecords } from '../records/types';
-import type { ExportOptions } from './options';
-
-/** Writes a workbook and returns a sentence about the result. */
-type Destination = (workbook: ExportedWorkbook) => Promise<string>;
+import type { Destination } from './destination';
 
 export function reportWarning(
   { logger }: ExporterDependencies,
   message: string,
 ): void {
   logger.error(`Warning: ${message}`);
-}
-
-/** Signs in to Google if needed, so call it before a long read. */
-export async function openDestination(
-  { output, xml, replace = false }: ExportOptions,
-  dependencies: ExporterDependencies,
-): Promise<Destination> {
-  if (output) {
-    return async ({ sheets }) => {
-      await writeWorkbookFile(output, sheets);
-      return `Written to ${output}.`;
-    };
-  }
-  const google = await connectToGoogle(dependencies);
-  return workbook =>
-    writeDriveWorkbook(google, workbook, {
-      canReplace: !xml || replace,
-      rewritesAll: replace,
-      reportProgress: message =>
-        dependencies.logger.info(`${workbook.company.name}: ${message}`),
-    });
 }
 
 export async function exportCompany(

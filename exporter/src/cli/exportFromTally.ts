@@ -1,19 +1,23 @@
+import type { EpochDay } from '@lekhapal/workbook';
 import { getLocalDate } from '../../../src/accounting/dates';
 import type { ExporterDependencies } from '../dependencies';
 import { computeDigest } from '../digest';
 import { convertToExportError, ExportError } from '../exportError';
 import type { CompanyRecord } from '../records/types';
 import type { TallyConnection } from '../tally/client';
-import { checkWorkbookIsUnshared, listCompanies } from '../tally/companies';
+import { checkForDuplicateCompany, listCompanies } from '../tally/companies';
 import { readCompany } from '../tally/readCompany';
-import { exportCompany, openDestination } from './exportCompany';
+import { type Destination, openDestination } from './destination';
+import { exportCompany } from './exportCompany';
 import type { ExportOptions } from './options';
 
 const MILLISECONDS_PER_SECOND = 1000;
-const MILLISECONDS_PER_MINUTE = 60_000;
 
-/** By company name, a digest of the day and of the details and counters that it was last exported with. */
-type ExportedVersions = Map<string, string>;
+export interface CompanyResult {
+  /** The version that this result holds for. Absent if another attempt could end differently. */
+  version?: string;
+  error?: ExportError;
+}
 
 function getConnection({ tallyUrl, timeout }: ExportOptions): TallyConnection {
   return { url: tallyUrl, timeoutMs: timeout * MILLISECONDS_PER_SECOND };
@@ -35,85 +39,73 @@ async function listSelectedCompanies(
   return companies;
 }
 
-/** Exports each open company that is not in `exportedVersions`. One company's error does not stop the others. */
+/**
+ * Returns a digest that changes with the books and with the day, or undefined if Tally sent no counters.
+ * Tally omits `voucherAlterId` until the company has a voucher.
+ */
+function getCompanyVersion(
+  company: CompanyRecord,
+  today: EpochDay,
+): string | undefined {
+  return company.masterAlterId === undefined
+    ? undefined
+    : computeDigest([company, today]);
+}
+
+/** Invalid data stays invalid until the books change. Any other failure may be temporary. */
+function createFailureResult(
+  company: CompanyRecord,
+  version: string | undefined,
+  { kind, message }: ExportError,
+): CompanyResult {
+  return {
+    version: kind === 'invalidData' ? version : undefined,
+    error: new ExportError(kind, `${company.name}: ${message}`),
+  };
+}
+
+/** Exports each open company whose version is not in `previousResults`. One company's error does not stop the others. */
 export async function exportOpenCompanies(
   options: ExportOptions,
   dependencies: ExporterDependencies,
-  exportedVersions: ExportedVersions = new Map(),
-): Promise<ExportError[]> {
+  previousResults: CompanyResult[] = [],
+): Promise<CompanyResult[]> {
   const today = getLocalDate(dependencies.getTimestamp());
-  const getVersion = (company: CompanyRecord): string =>
-    computeDigest([company, today]);
   const companies = await listSelectedCompanies(options);
-  const changedCompanies = companies.filter(
-    company =>
-      company.voucherAlterId === undefined ||
-      exportedVersions.get(company.name) !== getVersion(company),
-  );
-  if (changedCompanies.length === 0) {
-    return [];
-  }
-  const destination = await openDestination(options, dependencies);
-  const errors: ExportError[] = [];
-  for (const company of changedCompanies) {
-    const readOptions = {
-      connection: getConnection(options),
-      requestedBooksFrom: options.booksFrom,
-      acceptsDeletions: Boolean(options.replace),
-      stateDirectory: dependencies.stateDirectory,
-      today,
-      reportProgress: (message: string) =>
-        dependencies.logger.info(`${company.name}: ${message}`),
-    };
-    exportedVersions.delete(company.name);
+  const results: CompanyResult[] = [];
+  let destination: Destination | undefined;
+  for (const company of companies) {
+    const version = getCompanyVersion(company, today);
+    const previousResult = previousResults.find(
+      result => result.version === version,
+    );
+    if (version && previousResult) {
+      results.push(previousResult);
+      continue;
+    }
+    destination ??= await openDestination(options, dependencies);
     try {
-      checkWorkbookIsUnshared(company, companies, options.booksFrom);
-      await exportCompany(
-        await readCompany(company, readOptions),
-        destination,
-        dependencies,
-      );
-      exportedVersions.set(company.name, getVersion(company));
+      checkForDuplicateCompany(company, companies, options.booksFrom);
+      const records = await readCompany(company, {
+        connection: getConnection(options),
+        requestedBooksFrom: options.booksFrom,
+        acceptsDeletions: Boolean(options.replace),
+        stateDirectory: dependencies.stateDirectory,
+        today,
+        reportProgress: message =>
+          dependencies.logger.info(`${company.name}: ${message}`),
+      });
+      await exportCompany(records, destination, dependencies);
+      results.push({ version });
     } catch (error) {
-      const { kind, message } = convertToExportError(error);
-      errors.push(new ExportError(kind, `${company.name}: ${message}`));
+      results.push(
+        createFailureResult(company, version, convertToExportError(error)),
+      );
     }
   }
-  return errors;
+  return results;
 }
 
-/** Exports each change until the process ends. It stops only for an error that waiting cannot fix. */
-export async function watchTally(
-  options: ExportOptions,
-  dependencies: ExporterDependencies,
-): Promise<never> {
-  const { logger } = dependencies;
-  const exportedVersions: ExportedVersions = new Map();
-  let previousReport = '';
-  logger.info(
-    `Watching Tally at ${options.tallyUrl}. Leave this window open; press Ctrl+C to stop.`,
-  );
-  for (;;) {
-    const errors = await exportOpenCompanies(
-      options,
-      dependencies,
-      exportedVersions,
-    ).catch(error => [convertToExportError(error)]);
-    const fatalError = errors.find(
-      ({ kind }) => kind === 'usage' || kind === 'signIn',
-    );
-    if (fatalError) {
-      throw fatalError;
-    }
-    const report = errors.map(error => error.message).join('\n');
-    if (report !== previousReport) {
-      logger.error(
-        report
-          ? `${report}\nThe exporter keeps trying.`
-          : 'The exporter is working again.',
-      );
-    }
-    previousReport = report;
-    await dependencies.sleep(options.interval * MILLISECONDS_PER_MINUTE);
-  }
+export function listErrors(results: CompanyResult[]): ExportError[] {
+  return results.flatMap(result => result.error ?? []);
 }

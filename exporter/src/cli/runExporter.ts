@@ -1,39 +1,16 @@
 import { CommanderError } from 'commander';
 import type { ExporterDependencies } from '../dependencies';
-import { convertToExportError, EXIT_CODES, ExportError } from '../exportError';
-import { readXmlFiles } from '../files/readXmlFiles';
+import {
+  convertToExportError,
+  EXIT_CODES,
+  type ExportError,
+} from '../exportError';
 import { deleteRefreshToken } from '../google/tokenStore';
-import { exportCompany, openDestination, reportWarning } from './exportCompany';
-import { exportOpenCompanies, watchTally } from './exportFromTally';
+import { exportFromFiles } from './exportFromFiles';
+import { exportOpenCompanies, listErrors } from './exportFromTally';
 import { runWithLock } from './lock';
 import { type ExportOptions, parseOptions } from './options';
-
-async function exportFromFiles(
-  paths: string[],
-  options: ExportOptions,
-  dependencies: ExporterDependencies,
-): Promise<void> {
-  const { company: companyName, booksFrom } = options;
-  if (booksFrom === undefined) {
-    throw new ExportError(
-      'usage',
-      '--xml needs --books-from: the date of the opening balances, such as 2026-04-01.',
-    );
-  }
-  const filesOptions = {
-    paths,
-    companyName,
-    booksFrom,
-    reportProgress: (message: string) => dependencies.logger.info(message),
-    reportWarning: (message: string) => reportWarning(dependencies, message),
-  };
-  const destination = await openDestination(options, dependencies);
-  await exportCompany(
-    await readXmlFiles(filesOptions),
-    destination,
-    dependencies,
-  );
-}
+import { watchTally } from './watchTally';
 
 async function runExport(
   options: ExportOptions,
@@ -46,9 +23,10 @@ async function runExport(
     await exportFromFiles(options.xml, options, dependencies);
     return [];
   }
-  return options.watch
-    ? watchTally(options, dependencies)
-    : exportOpenCompanies(options, dependencies);
+  if (options.watch) {
+    return [await watchTally(options, dependencies)];
+  }
+  return listErrors(await exportOpenCompanies(options, dependencies));
 }
 
 function reportErrors(
@@ -66,16 +44,14 @@ export async function runExporter(
 ): Promise<number> {
   try {
     const options = parseOptions(args, dependencies.logger);
-    const runTask = (): Promise<ExportError[]> =>
-      runExport(options, dependencies);
     // Converting files to a file shares nothing with another exporter.
-    const needsLock = !(options.xml && options.output);
-    return reportErrors(
-      await (needsLock
-        ? runWithLock(dependencies.lockPort, runTask)
-        : runTask()),
-      dependencies,
-    );
+    const errors =
+      options.xml && options.output
+        ? await runExport(options, dependencies)
+        : await runWithLock(dependencies.lockPort, () =>
+            runExport(options, dependencies),
+          );
+    return reportErrors(errors, dependencies);
   } catch (error) {
     if (error instanceof CommanderError) {
       return error.exitCode === 0 ? 0 : EXIT_CODES.usage;

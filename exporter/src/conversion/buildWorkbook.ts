@@ -16,7 +16,7 @@ import { getLocalDate } from '../../../src/accounting/dates';
 import type { CompanyRecords } from '../records/types';
 import { type CompressedSheets, compressSheets } from './compressedSheets';
 import { convertBooks } from './convertBooks';
-import { validateSheets } from './validateSheets';
+import { checkSheets } from './checkSheets';
 
 export interface ExportedWorkbook {
   company: Company;
@@ -76,7 +76,7 @@ export function buildWorkbook(
     ...parts.map(part => part.sheets),
     compressSheets(serializeManifest(manifestRows)),
   );
-  validateSheets(sheets);
+  checkSheets(sheets);
   return {
     company,
     exportStatus,

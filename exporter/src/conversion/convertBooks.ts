@@ -42,7 +42,8 @@ export function convertBooks(
   // Vouchers come before items and balances: they add missing items and mark foreign ledgers.
   convertVoucherMonths(records, context, handleMonth);
   // A ledger's own bills are those of the company's first day, and may be settled by a later `booksFrom`.
-  const hasOpeningBills = booksFrom <= (company.booksFrom ?? booksFrom);
+  const hasOpeningBills =
+    company.booksFrom === undefined || booksFrom <= company.booksFrom;
   const masters: Masters = {
     groups,
     ledgers,

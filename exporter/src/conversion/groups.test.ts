@@ -87,7 +87,7 @@ describe('a group', () => {
     [[renderGroup('Delhi', 'North Zone')], /the group "North Zone" is missing/],
     [[renderGroup('A', 'B'), renderGroup('B', 'A')], /"A" is under itself/],
     [[renderGroup('Grants', '')], /nature of the primary group "Grants"/],
-  ])('that cannot be placed is an error (%#)', (objects, message) =>
+  ])('with no resolvable primary group is an error (%#)', (objects, message) =>
     expect(convertObjects(...objects)).rejects.toThrow(message),
   );
 });

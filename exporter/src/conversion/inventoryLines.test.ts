@@ -40,13 +40,11 @@ describe('an item line', () => {
   });
 
   it('of a return prints positive figures', async () => {
-    expect(
-      (
-        await convertVoucher(
-          renderMovement('Credit Note', 10, buildInwardLine(2, 50)),
-        )
-      ).inventoryLines,
-    ).toMatchObject([{ quantity: 20_000, amount: 5000 }]);
+    const { inventoryLines } = await convertVoucher(
+      renderMovement('Credit Note', 10, buildInwardLine(2, 50)),
+    );
+
+    expect(inventoryLines).toMatchObject([{ quantity: 20_000, amount: 5000 }]);
   });
 
   it('moves ACTUALQTY and prints BILLEDQTY', async () => {
@@ -55,6 +53,12 @@ describe('an item line', () => {
       quantity: 100_000,
       amount: 100_000,
     });
+  });
+
+  it('of free goods moves stock and bills no quantity', async () => {
+    const freeLine = await convertSaleLine({ BILLEDQTY: '', AMOUNT: '' });
+
+    expect(freeLine).toMatchObject({ stockQuantity: 100_000, quantity: 0 });
   });
 
   it('with no quantity moves only value', async () => {
@@ -83,9 +87,9 @@ describe('an item line', () => {
     ['CGST, SGST and IGST', buildRateDetails(18)],
     ['CGST and SGST', buildRateDetails(18).slice(0, 2)],
   ])('with rates for %s has the whole rate once', async (_, rateDetails) => {
-    expect((await convertSaleLine({ RATEDETAILS: rateDetails })).gstRate).toBe(
-      18,
-    );
+    const { gstRate } = await convertSaleLine({ RATEDETAILS: rateDetails });
+
+    expect(gstRate).toBe(18);
   });
 
   it("with no stored rate has its item's rate on the voucher's date", async () => {
@@ -97,14 +101,12 @@ describe('an item line', () => {
       STATEWISEDETAILS: [{ RATEDETAILS: buildRateDetails(rate) }],
     }));
 
-    expect(
-      (
-        await convertSaleLine(
-          { RATEDETAILS: buildRateDetails(0) },
-          renderItem('Bolt', { GSTDETAILS: gstDetails }),
-        )
-      ).gstRate,
-    ).toBe(28);
+    const { gstRate } = await convertSaleLine(
+      { RATEDETAILS: buildRateDetails(0) },
+      renderItem('Bolt', { GSTDETAILS: gstDetails }),
+    );
+
+    expect(gstRate).toBe(28);
   });
 
   it('creates its missing item, with a warning', async () => {

@@ -1,16 +1,12 @@
 import type { InventoryLine, Paise, Quantity } from '@lekhapal/workbook';
 import { negateAmount } from '../../../src/accounting/money';
+import { inheritTaxDetails } from '../records/tax';
 import type { ItemLineRecord, VoucherRecord } from '../records/types';
 import { describeVoucher } from '../records/voucher';
 import { parseRate, parseUnit } from '../xml/quantities';
 import type { ConversionContext } from './context';
 import { getMasterId } from './masterIndex';
-import {
-  convertQuantity,
-  getItemPath,
-  getOrCreateItem,
-  inheritTaxDetails,
-} from './stockMasters';
+import { convertQuantity, getItemPath, getOrCreateItem } from './stockMasters';
 import { PURCHASE_FLOW, SALES_FLOW, type VoucherClass } from './voucherClasses';
 
 /** The part of a line's stock effect that is in one godown and batch. */
@@ -28,8 +24,8 @@ interface ConvertedLine {
   movements: BatchMovement[];
 }
 
-function negateUnless(keepsSign: boolean, value: number): number {
-  return keepsSign ? value : negateAmount(value);
+function applySign(isSameSign: boolean, value: number): number {
+  return isSameSign ? value : negateAmount(value);
 }
 
 /**
@@ -50,12 +46,15 @@ export function convertItemLine(
     text: string | undefined,
     isPositiveInward: boolean,
   ): number =>
-    negateUnless(
+    applySign(
       record.isInward === isPositiveInward,
       convertQuantity(text, item, () => describeVoucher(voucher), context),
     );
+  // Tally leaves BILLEDQTY empty when it is zero, as for free goods.
   const billedQuantityText =
-    record.billedQuantityText ?? record.actualQuantityText;
+    record.amount === 0
+      ? record.billedQuantityText
+      : (record.billedQuantityText ?? record.actualQuantityText);
   const inherited = inheritTaxDetails(
     [
       ...getItemPath(item, context),
@@ -73,12 +72,12 @@ export function convertItemLine(
     ),
     discountPercent: record.discountPercent,
     gstRate: record.gstRate ?? inherited.gstRate,
-    amount: negateUnless(isInward, record.amount),
+    amount: applySign(isInward, record.amount),
     hsn: record.hsn ?? inherited.hsn,
     description: record.description,
     direction,
     stockQuantity: getQuantity(record.actualQuantityText, isDirectionIn),
-    stockValue: negateUnless(isDirectionIn, record.amount),
+    stockValue: applySign(isDirectionIn, record.amount),
   };
   const movements = record.batches.map(batch => ({
     batchKey: batch.batchKey,
@@ -92,7 +91,7 @@ export function convertItemLine(
       ]),
     line,
     quantity: getQuantity(batch.quantityText, isDirectionIn),
-    value: negateUnless(isDirectionIn, batch.amount),
+    value: applySign(isDirectionIn, batch.amount),
   }));
   return { line, movements };
 }

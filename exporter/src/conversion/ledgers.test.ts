@@ -36,13 +36,11 @@ describe('a ledger', () => {
     ).rejects.toThrow('two masters are named "A"'));
 
   it('with a foreign opening balance has its rupee value', async () => {
-    expect(
-      (
-        await convertLedger({
-          OPENINGBALANCE: '-$448.44 @ ₹82.99/$ = -₹37216.04',
-        })
-      ).openingBalance,
-    ).toBe(3_721_604);
+    const { openingBalance } = await convertLedger({
+      OPENINGBALANCE: '-$448.44 @ ₹82.99/$ = -₹37216.04',
+    });
+
+    expect(openingBalance).toBe(3_721_604);
   });
 
   it.each([
@@ -103,7 +101,9 @@ describe('a ledger', () => {
     ],
     [{ LEDGERMOBILE: '12345' }, []],
   ])('with %j has the mobile numbers %j', async (fields, expected) => {
-    expect((await convertLedger(fields)).mobileNumbers).toEqual(expected);
+    const { mobileNumbers } = await convertLedger(fields);
+
+    expect(mobileNumbers).toEqual(expected);
   });
 
   it.each([
@@ -151,13 +151,11 @@ describe('a ledger', () => {
       OPENINGBALANCE: '-400.00',
     };
 
-    expect(
-      (
-        await convertObjects(
-          renderLedger('Sharma', '', { BILLALLOCATIONS: [bill] }),
-        )
-      ).openingBills,
-    ).toEqual([
+    const { openingBills } = await convertObjects(
+      renderLedger('Sharma', '', { BILLALLOCATIONS: [bill] }),
+    );
+
+    expect(openingBills).toEqual([
       {
         ledgerId: 'Sharma',
         billRef: 'B-7',
@@ -174,7 +172,9 @@ describe('a ledger', () => {
       LEDGERCLOSINGVALUES: [{ DATE: '20270331', AMOUNT: '-900.00' }],
     });
 
-    expect((await convertObjects(ledger)).ledgerBalances).toEqual([
+    const { ledgerBalances } = await convertObjects(ledger);
+
+    expect(ledgerBalances).toEqual([
       { ledgerId: 'Stock', date: parseIsoDate('2027-03-31'), amount: 90_000 },
     ]);
   });

@@ -31,8 +31,9 @@ function convertMobileNumbers(
   { diagnostics }: ConversionContext,
 ): string[] {
   const countryDigits = countryCode.replace(/^[+0]+/, '');
-  const isAbroad = /^\d+$/.test(countryDigits) && countryDigits !== '91';
-  const text = isAbroad
+  const hasForeignCountryCode =
+    /^\d+$/.test(countryDigits) && countryDigits !== '91';
+  const text = hasForeignCountryCode
     ? mobile.replace(/(^|[,;/])[\s(]*0?(?=[1-9])/g, `$1+${countryDigits}`)
     : mobile;
   const { mobileNumbers, hasUnreadablePart } = parseMobileCell(text);

@@ -2,14 +2,14 @@ import { LIMITS } from '@lekhapal/workbook';
 import { groupDigits } from '../../../src/accounting/money';
 import { ExportError } from '../exportError';
 
-export const LATER_START_ADVICE =
+export const BOOKS_FROM_HINT =
   'Export fewer years: give the first day of a later financial year with --books-from.';
 
 export function checkVoucherCount(voucherCount: number): void {
   if (voucherCount > LIMITS.voucherCount) {
     throw new ExportError(
       'invalidData',
-      `The books have more than ${groupDigits(String(LIMITS.voucherCount))} vouchers, which is Lekhapal's limit. ${LATER_START_ADVICE}`,
+      `The books have more than ${groupDigits(String(LIMITS.voucherCount))} vouchers, which is Lekhapal's limit. ${BOOKS_FROM_HINT}`,
     );
   }
 }

@@ -12,7 +12,7 @@ export function getMasterId(master: MasterRecord): string {
 export class MasterIndex<Master extends MasterRecord> {
   readonly masters: Master[] = [];
   private readonly mastersByName = new Map<string, Master>();
-  private readonly mastersByGuid = new Map<string | undefined, Master>();
+  private readonly mastersByGuid = new Map<string, Master>();
 
   constructor(records: Master[]) {
     records.forEach(record => this.addMaster(record));
@@ -29,7 +29,9 @@ export class MasterIndex<Master extends MasterRecord> {
       this.masters.push(master);
     }
     this.mastersByName.set(getNameKey(master.name), master);
-    this.mastersByGuid.set(master.guid, master);
+    if (master.guid) {
+      this.mastersByGuid.set(master.guid, master);
+    }
     return master;
   }
 
@@ -51,7 +53,8 @@ export class MasterIndex<Master extends MasterRecord> {
     const path = [master];
     let parent = this.findMaster(master.parentName);
     while (parent && parent !== path.at(-1)) {
-      if (path.push(parent) > LIMITS.groupDepth) {
+      path.push(parent);
+      if (path.length > LIMITS.groupDepth) {
         throw new ExportError(
           'invalidData',
           `${master.location}: "${master.name}" is under itself, or more than ${LIMITS.groupDepth} levels deep.`,
@@ -62,9 +65,10 @@ export class MasterIndex<Master extends MasterRecord> {
     return path;
   }
 
+  /** Matches only a master's current GUID or name. The maps also hold its earlier ones. */
   private findCopy({ guid, name }: Master): Master | undefined {
-    const masterByGuid = this.mastersByGuid.get(guid);
-    if (guid && masterByGuid?.guid === guid) {
+    const masterByGuid = guid && this.mastersByGuid.get(guid);
+    if (masterByGuid && masterByGuid.guid === guid) {
       return masterByGuid;
     }
     const masterByName = this.findMaster(name);

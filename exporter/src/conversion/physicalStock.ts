@@ -1,4 +1,5 @@
 import type { Quantity } from '@lekhapal/workbook';
+import { sumBy } from '../../../src/accounting/money';
 import type { ConversionContext } from './context';
 import type { BatchMovement } from './inventoryLines';
 import { getMasterId } from './masterIndex';
@@ -14,10 +15,8 @@ function addQuantity(
   quantity: Quantity,
 ): void {
   const quantities = bookQuantities.get(itemId) ?? new Map();
-  bookQuantities.set(
-    itemId,
-    quantities.set(batchKey, (quantities.get(batchKey) ?? 0) + quantity),
-  );
+  quantities.set(batchKey, (quantities.get(batchKey) ?? 0) + quantity);
+  bookQuantities.set(itemId, quantities);
 }
 
 /** An item's opening batches are those of the company's first day, so they count only if they add up to its opening. */
@@ -29,9 +28,8 @@ export function getOpeningQuantities(
     const getQuantity = (text: string | undefined): Quantity =>
       convertQuantity(text, item, () => item.location, context);
     const { openingBatches = [], openingQuantityText } = item;
-    const batchTotal = openingBatches.reduce(
-      (sum, batch) => sum + getQuantity(batch.quantityText),
-      0,
+    const batchTotal = sumBy(openingBatches, batch =>
+      getQuantity(batch.quantityText),
     );
     const batches =
       batchTotal === getQuantity(openingQuantityText)

@@ -20,16 +20,14 @@ describe('a stock item', () => {
   });
 
   it('has no balance from its undated CLOSINGVALUE', async () => {
-    expect(
-      (
-        await convertObjects(
-          renderItem('Bolt', {
-            CLOSINGBALANCE: ' 5 Nos',
-            CLOSINGVALUE: '-9.00',
-          }),
-        )
-      ).stockBalances,
-    ).toEqual([]);
+    const { stockBalances } = await convertObjects(
+      renderItem('Bolt', {
+        CLOSINGBALANCE: ' 5 Nos',
+        CLOSINGVALUE: '-9.00',
+      }),
+    );
+
+    expect(stockBalances).toEqual([]);
   });
 
   it("inherits today's HSN and GST rate from a stock group above it", async () => {

@@ -4,11 +4,10 @@ import type {
   StockGroup,
   StockItem,
 } from '@lekhapal/workbook';
-import { getValueOn } from '../records/tax';
+import { inheritTaxDetails } from '../records/tax';
 import type {
   ItemLineRecord,
   StockItemRecord,
-  TaxDetails,
   TaxHistory,
 } from '../records/types';
 import { findUnitName, parseQuantity, parseUnit } from '../xml/quantities';
@@ -64,21 +63,6 @@ export function convertQuantity(
     );
   }
   return quantity ?? 0;
-}
-
-/** Takes the HSN and the rate each from the first of `masters` that has one on `date`. */
-export function inheritTaxDetails(
-  masters: (TaxHistory | undefined)[],
-  date: EpochDay,
-): TaxDetails {
-  return {
-    hsn: masters
-      .map(master => getValueOn(master?.hsnHistory, date))
-      .find(hsn => hsn !== undefined),
-    gstRate: masters
-      .map(master => getValueOn(master?.gstRateHistory, date))
-      .find(rate => rate !== undefined),
-  };
 }
 
 /** Returns `item`, then its stock groups from the nearest. */

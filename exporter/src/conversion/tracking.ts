@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { groupBy } from '../../../src/accounting/groupBy';
 import type { BatchMovement } from './inventoryLines';
 
 /** By tracking key, the part of each note that no invoice has billed yet, oldest last. */
@@ -8,16 +9,10 @@ type UnbilledNotes = Map<string | undefined, BatchMovement[]>;
 export function indexUnbilledNotes(
   noteMovements: BatchMovement[],
 ): UnbilledNotes {
-  const notesByKey: UnbilledNotes = new Map();
   const trackedNotes = noteMovements.filter(
     note => note.trackingKey && note.quantity !== 0,
   );
-  for (const note of trackedNotes.reverse()) {
-    const notes = notesByKey.get(note.trackingKey) ?? [];
-    notes.push(note);
-    notesByKey.set(note.trackingKey, notes);
-  }
-  return notesByKey;
+  return groupBy(trackedNotes.reverse(), note => note.trackingKey);
 }
 
 /**

@@ -88,10 +88,12 @@ describe('a voucher', () => {
   });
 
   it('of a custom type with a predefined name follows its master', async () => {
-    expect(
-      (await convertVoucher(renderType('Sales', 'Journal'), renderSale(1)))
-        .type,
-    ).toBe('journal');
+    const { type } = await convertVoucher(
+      renderType('Sales', 'Journal'),
+      renderSale(1),
+    );
+
+    expect(type).toBe('journal');
   });
 
   it('of a custom type with no master is an error that names the type', () =>

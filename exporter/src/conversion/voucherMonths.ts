@@ -1,4 +1,5 @@
 import type { EpochDay, Voucher } from '@lekhapal/workbook';
+import { compareText } from '../../../src/accounting/compareText';
 import { formatDate } from '../../../src/accounting/dates';
 import { getNumberOrder } from '../../../src/accounting/numberOrder';
 import type { Loader } from '../compressValue';
@@ -14,12 +15,8 @@ import { indexUnbilledNotes, matchInvoice } from './tracking';
 import { findVoucherClass, type VoucherClass } from './voucherClasses';
 import { convertVoucher } from './vouchers';
 
-function compareText(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
-
 /** Sorts as the app orders rows: by date, then number in natural order, then id. */
-function sortInRowOrder(records: VoucherRecord[]): VoucherRecord[] {
+function sortVouchers(records: VoucherRecord[]): VoucherRecord[] {
   return records
     .map(record => ({ record, numberOrder: getNumberOrder(record.number) }))
     .sort(
@@ -36,7 +33,7 @@ export function loadExportedVouchers(
   loadMonth: Loader<VoucherRecord[]>,
   context: ConversionContext,
 ): { record: VoucherRecord; voucherClass: VoucherClass }[] {
-  return sortInRowOrder(loadMonth()).flatMap(record => {
+  return sortVouchers(loadMonth()).flatMap(record => {
     const voucherClass =
       record.status !== 'excluded' && findVoucherClass(record, context);
     return voucherClass ? [{ record, voucherClass }] : [];
@@ -71,7 +68,7 @@ export function convertVoucherMonths(
   const unbilledNotes = indexUnbilledNotes(listNoteMovements(records, context));
   const bookQuantities = getOpeningQuantities(context);
 
-  function convertInOrder(
+  function convertNextVoucher(
     record: VoucherRecord,
     voucherClass: VoucherClass,
   ): Voucher[] {
@@ -99,7 +96,7 @@ export function convertVoucherMonths(
 
   for (const loadMonth of records.voucherMonths) {
     const vouchers = loadExportedVouchers(loadMonth, context).flatMap(
-      ({ record, voucherClass }) => convertInOrder(record, voucherClass),
+      ({ record, voucherClass }) => convertNextVoucher(record, voucherClass),
     );
     if (vouchers.length > 0) {
       handleMonth(vouchers);

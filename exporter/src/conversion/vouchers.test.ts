@@ -25,26 +25,24 @@ describe('entries', () => {
   };
 
   it('take their side from the sign of AMOUNT, not from ISDEEMEDPOSITIVE', async () => {
-    expect(
-      listPostings(
-        await convertVoucher(renderSale(500, {}, { ISDEEMEDPOSITIVE: false })),
-      ),
-    ).toEqual([
+    const voucher = await convertVoucher(
+      renderSale(500, {}, { ISDEEMEDPOSITIVE: false }),
+    );
+
+    expect(listPostings(voucher)).toEqual([
       ['Sharma', 500],
       ['Sales', -500],
     ]);
   });
 
   it('with an empty amount are zero', async () => {
-    expect(
-      listPostings(
-        await convertVoucher(
-          renderVoucher('Journal', {
-            ALLLEDGERENTRIES: [buildEntry('Cash', '')],
-          }),
-        ),
-      ),
-    ).toEqual([['Cash', 0]]);
+    const voucher = await convertVoucher(
+      renderVoucher('Journal', {
+        ALLLEDGERENTRIES: [buildEntry('Cash', '')],
+      }),
+    );
+
+    expect(listPostings(voucher)).toEqual([['Cash', 0]]);
   });
 
   it.each([
@@ -57,7 +55,9 @@ describe('entries', () => {
       renderVoucher('Sales', { ALLLEDGERENTRIES: [], ...invoiceFields }),
     ],
   ])('come from %s', async (_, voucherXml) => {
-    expect(listPostings(await convertVoucher(voucherXml))).toEqual([
+    const voucher = await convertVoucher(voucherXml);
+
+    expect(listPostings(voucher)).toEqual([
       ['Sharma', 300],
       ['Sales', -300],
     ]);
@@ -72,14 +72,12 @@ describe('entries', () => {
       CATEGORYENTRY: [{ EMPLOYEEENTRIES: [employee, employee] }],
     });
 
-    expect(
-      listPostings(
-        await convertVoucher(
-          renderLedger('Basic Pay', 'Indirect Expenses'),
-          payroll,
-        ),
-      ),
-    ).toEqual([
+    const voucher = await convertVoucher(
+      renderLedger('Basic Pay', 'Indirect Expenses'),
+      payroll,
+    );
+
+    expect(listPostings(voucher)).toEqual([
       ['Cash', -800],
       ['Basic Pay', 800],
     ]);
@@ -121,15 +119,11 @@ describe('entries', () => {
         BILLCREDITPERIOD: creditPeriod,
       };
 
-      expect(
-        formatIsoDate(
-          (
-            await convertVoucher(
-              renderSale(500, {}, { BILLALLOCATIONS: [bill] }),
-            )
-          ).entries[0].dueDate,
-        ),
-      ).toBe(expected);
+      const { entries } = await convertVoucher(
+        renderSale(500, {}, { BILLALLOCATIONS: [bill] }),
+      );
+
+      expect(formatIsoDate(entries[0].dueDate)).toBe(expected);
     },
   );
 

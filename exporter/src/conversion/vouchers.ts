@@ -1,6 +1,7 @@
 import type { Entry, Voucher } from '@lekhapal/workbook';
-import { formatRupees } from '../../../src/accounting/money';
+import { formatRupees, sumBy } from '../../../src/accounting/money';
 import { isInvoiceType } from '../../../src/accounting/voucherTotals';
+import { inheritTaxDetails } from '../records/tax';
 import type {
   EntryRecord,
   LedgerRecord,
@@ -11,7 +12,6 @@ import { describeVoucher } from '../records/voucher';
 import type { ConversionContext } from './context';
 import { type BatchMovement, convertItemLine } from './inventoryLines';
 import { getMasterId } from './masterIndex';
-import { inheritTaxDetails } from './stockMasters';
 import type { VoucherClass } from './voucherClasses';
 
 type VoucherWithoutEntries = Omit<Voucher, 'entries'>;
@@ -36,10 +36,7 @@ function checkBalance(
   record: VoucherRecord,
   { diagnostics }: ConversionContext,
 ): void {
-  const difference = record.entries.reduce(
-    (sum, entry) => sum + entry.amount,
-    0,
-  );
+  const difference = sumBy(record.entries, entry => entry.amount);
   if (difference !== 0) {
     diagnostics.addError(
       describeVoucher(record),

@@ -1,5 +1,6 @@
-import { open } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
 import type { EpochDay } from '@lekhapal/workbook';
+import { sumBy } from '../../../src/accounting/money';
 import { computeDigest } from '../digest';
 import { ExportError, getErrorCode } from '../exportError';
 import { createMasterHandlers, createMasterRecords } from '../records/masters';
@@ -13,10 +14,10 @@ import {
 } from '../xml/element';
 import { type ElementHandlers, readElements } from '../xml/readElements';
 import {
-  type CompanyMentions,
+  type CompanyMetadata,
   createCompanyHandlers,
   resolveCompany,
-} from './companyMentions';
+} from './companyMetadata';
 import { VoucherStore } from './voucherStore';
 
 interface XmlFilesOptions {
@@ -29,35 +30,20 @@ interface XmlFilesOptions {
 
 const VOUCHERS_PER_PROGRESS_LINE = 5000;
 
-/** A response saved straight from Tally's port is UTF-16LE with no byte order mark. */
-const UTF_16_FIRST_CHARACTER = Buffer.from('<', 'utf16le');
-
 export async function readXmlFile(
   path: string,
   handlers: ElementHandlers,
 ): Promise<void> {
   try {
-    const file = await open(path);
-    const { buffer } = await file.read({
-      buffer: Buffer.alloc(UTF_16_FIRST_CHARACTER.length),
-      position: 0,
-    });
-    const defaultEncoding = buffer.equals(UTF_16_FIRST_CHARACTER)
-      ? 'utf-16le'
-      : 'utf-8';
     await readElements(
-      {
-        name: path,
-        stream: file.createReadStream({ start: 0 }),
-        defaultEncoding,
-      },
+      { name: path, stream: createReadStream(path), defaultEncoding: 'utf-8' },
       handlers,
     );
   } catch (error) {
     const code = getErrorCode(error);
     throw code
       ? new ExportError(
-          'invalidData',
+          'system',
           `Cannot read the file ${path} (${code}). Check its name.`,
         )
       : error;
@@ -97,17 +83,21 @@ export async function readXmlFiles({
   reportProgress,
   reportWarning,
 }: XmlFilesOptions): Promise<CompanyRecords> {
-  const mentions: CompanyMentions = { currentNames: new Set(), companies: [] };
+  const metadata: CompanyMetadata = { currentNames: new Set(), companies: [] };
   const masters = createMasterRecords();
   const store = new VoucherStore();
+  const emptyPaths: string[] = [];
   let voucherCount = 0;
+  const countRecords = (): number =>
+    voucherCount + sumBy(Object.values(masters), records => records.length);
   for (const path of paths) {
+    const previousRecordCount = countRecords();
     const addVoucher = createVoucherHandler(store);
     await readXmlFile(path, {
-      ...createCompanyHandlers(mentions),
+      ...createCompanyHandlers(metadata),
       ...createMasterHandlers(masters),
       VOUCHER: element => {
-        mentions.gstin ??= getText(element, 'CMPGSTIN');
+        metadata.gstin ??= getText(element, 'CMPGSTIN');
         addVoucher(element);
         voucherCount += 1;
         if (voucherCount % VOUCHERS_PER_PROGRESS_LINE === 0) {
@@ -121,18 +111,19 @@ export async function readXmlFiles({
         );
       },
     });
+    if (countRecords() === previousRecordCount) {
+      emptyPaths.push(path);
+    }
   }
-  if (
-    voucherCount === 0 &&
-    Object.values(masters).every(records => records.length === 0)
-  ) {
-    throw new ExportError(
-      'invalidData',
-      `There are no Tally masters or vouchers in ${paths.join(', ')}. Export Masters and Transactions from Tally in XML format.`,
-    );
+  const emptyFilesMessage = `There are no Tally masters or vouchers in ${emptyPaths.join(', ')}. Export Masters and Transactions from Tally in XML format, not a report.`;
+  if (countRecords() === 0) {
+    throw new ExportError('invalidData', emptyFilesMessage);
+  }
+  if (emptyPaths.length > 0) {
+    reportWarning(emptyFilesMessage);
   }
   return {
-    company: resolveCompany(mentions, companyName, reportWarning),
+    company: resolveCompany(metadata, companyName, reportWarning),
     booksFrom,
     masters,
     voucherMonths: store.listMonths(),

@@ -43,7 +43,11 @@ export class VoucherStore {
   listMonths(): Loader<VoucherRecord[]>[] {
     return [...this.monthsByName]
       .sort(([left], [right]) => left.localeCompare(right))
-      .map(([, month]) => this.loadMonth.bind(this, month));
+      .map(
+        ([, month]) =>
+          () =>
+            this.loadMonth(month),
+      );
   }
 
   private loadMonth(month: StoredMonth): VoucherRecord[] {

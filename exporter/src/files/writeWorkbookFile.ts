@@ -1,6 +1,6 @@
 import type { CompressedSheets } from '../conversion/compressedSheets';
 import { ExportError, getErrorCode } from '../exportError';
-import { writePrivateFile } from './privateFiles';
+import { writePrivateFile } from '../privateFiles';
 
 /** Yields one sheet at a time, so that the whole JSON text is never in memory. */
 function* generateJson(sheets: CompressedSheets): Generator<string> {
@@ -23,7 +23,7 @@ export async function writeWorkbookFile(
     await writePrivateFile(outputPath, generateJson(sheets));
   } catch (error) {
     throw new ExportError(
-      'invalidData',
+      'system',
       `Cannot write ${outputPath} (${getErrorCode(error)}). Check that it is a file you may change and that the disk has space.`,
     );
   }

@@ -95,7 +95,7 @@ function createOperationRunner({
   sleep,
 }: ExporterDependencies): GoogleConnection['runOperation'] {
   let lastStartTimestamp = 0;
-  async function runPaced<Result>(
+  async function throttleOperation<Result>(
     operation: () => Promise<Result>,
   ): Promise<Result> {
     const elapsedMs = Math.abs(getTimestamp() - lastStartTimestamp);
@@ -106,7 +106,7 @@ function createOperationRunner({
   return async operation => {
     for (const delayMs of RETRY_DELAYS_MS) {
       try {
-        return await runPaced(operation);
+        return await throttleOperation(operation);
       } catch (error) {
         if (!isTemporaryFailure(error)) {
           rethrowGoogleError(error);
@@ -114,7 +114,7 @@ function createOperationRunner({
         await sleep(delayMs + Math.random() * MAX_JITTER_MS);
       }
     }
-    return runPaced(operation).catch(rethrowGoogleError);
+    return throttleOperation(operation).catch(rethrowGoogleError);
   };
 }
 

@@ -1,9 +1,9 @@
 import type { SheetRows } from '@lekhapal/workbook';
 import { groupDigits, sumBy } from '../../../src/accounting/money';
 import type { CompressedSheets } from '../conversion/compressedSheets';
-import { LATER_START_ADVICE } from '../conversion/limits';
+import { BOOKS_FROM_HINT } from '../conversion/limits';
 import { ExportError } from '../exportError';
-import { findOwnerGrids } from './sheetRequests';
+import { findOwnerGrids } from './sheetLayout';
 import type { SheetGrid } from './storedWorkbook';
 
 const MAX_CELL_COUNT = 10_000_000;
@@ -37,7 +37,7 @@ export function checkSheetLimits(
   if (cellCount > MAX_CELL_COUNT) {
     throw new ExportError(
       'invalidData',
-      `The workbook needs ${groupDigits(String(cellCount))} cells and Google Sheets allows ${groupDigits(String(MAX_CELL_COUNT))}. ${LATER_START_ADVICE}`,
+      `The workbook needs ${groupDigits(String(cellCount))} cells and Google Sheets allows ${groupDigits(String(MAX_CELL_COUNT))}. ${BOOKS_FROM_HINT}`,
     );
   }
   changedTitles.forEach(title =>

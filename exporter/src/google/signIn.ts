@@ -9,7 +9,7 @@ import { ExportError } from '../exportError';
 /** Grants access only to the files that the exporter creates. */
 const DRIVE_FILE_SCOPE = 'https://www.googleapis.com/auth/drive.file';
 
-function createRefusalError(): ExportError {
+function createAccessDeniedError(): ExportError {
   return new ExportError(
     'signIn',
     'Google access was not allowed. Run the exporter again, and allow it to create its files in your Drive.',
@@ -72,7 +72,7 @@ export async function signInWithBrowser(
       ),
     ]);
     if (!code) {
-      throw createRefusalError();
+      throw createAccessDeniedError();
     }
     const { tokens } = await client.getToken({
       code,
@@ -83,7 +83,7 @@ export async function signInWithBrowser(
       !tokens.refresh_token ||
       !tokens.scope?.split(' ').includes(DRIVE_FILE_SCOPE)
     ) {
-      throw createRefusalError();
+      throw createAccessDeniedError();
     }
     return tokens.refresh_token;
   } finally {

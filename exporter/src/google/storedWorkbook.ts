@@ -7,14 +7,13 @@ import {
   WorkbookError,
   type WorkbookSheets,
 } from '@lekhapal/workbook';
+import type { GridSize } from '../conversion/compressedSheets';
 import { ExportError } from '../exportError';
 import type { GoogleConnection } from './connection';
 
-export interface SheetGrid {
+export interface SheetGrid extends GridSize {
   sheetId: number;
   title: string;
-  rowCount: number;
-  columnCount: number;
 }
 
 /** What the last completed export wrote. */

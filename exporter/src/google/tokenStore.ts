@@ -1,6 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { readStateFile, writePrivateFile } from '../files/privateFiles';
+import { readStateFile, writePrivateFile } from '../privateFiles';
 
 function getTokenPath(stateDirectory: string): string {
   return join(stateDirectory, 'google-token.json');

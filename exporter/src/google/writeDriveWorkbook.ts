@@ -16,13 +16,16 @@ import {
   getFileName,
   updateFileName,
 } from './driveFile';
-import { checkSheetLimits } from './sheetLimits';
+import { generateRowBatches } from './rowBatches';
 import {
   assignSheetIds,
   createLayoutRequests,
-  createReplaceRequests,
-  generateRowBatches,
+  getSheetIds,
   hasGridSize,
+} from './sheetLayout';
+import { checkSheetLimits } from './sheetLimits';
+import {
+  createReplaceRequests,
   type SheetIds,
   type SheetRequest,
 } from './sheetRequests';
@@ -148,7 +151,7 @@ async function refreshExportTime(
     getLocalDate(Date.parse(exportedAt)) !==
     getLocalDate(Date.parse(upload.workbook.exportStatus.exportedAt))
   ) {
-    const requests = createCompanyRequests(upload, assignSheetIds([], grids), {
+    const requests = createCompanyRequests(upload, getSheetIds(grids), {
       revision,
     });
     await upload.google.runOperation(() => sendBatch(upload, requests));

@@ -1,6 +1,6 @@
 import { getDate } from '../xml/dates';
 import {
-  findAll,
+  findDescendants,
   getAttribute,
   getFlag,
   getText,
@@ -12,7 +12,7 @@ import type { CompanyRecord } from './types';
 
 /** The footer of a manual export lists the company and each company that it imported data from. */
 function parseExportFooter(element: XmlElement): CompanyRecord[] {
-  return findAll(element, 'REMOTECMPINFO.LIST').flatMap(row => {
+  return findDescendants(element, 'REMOTECMPINFO.LIST').flatMap(row => {
     const name = getText(row, 'REMOTECMPNAME');
     return name
       ? [

@@ -1,6 +1,13 @@
 import type { EpochDay } from '@lekhapal/workbook';
+import { groupBy } from '../../../src/accounting/groupBy';
+import { sumBy } from '../../../src/accounting/money';
 import { getDate, getDueDate } from '../xml/dates';
-import { findAll, findChild, getText, type XmlElement } from '../xml/element';
+import {
+  findDescendants,
+  findChild,
+  getText,
+  type XmlElement,
+} from '../xml/element';
 import { getAmount, isForeignAmount } from '../xml/numbers';
 import { parseTaxDetails } from './tax';
 import type { EntryRecord } from './types';
@@ -22,28 +29,29 @@ function parseEntry(element: XmlElement, nameTag: string): EntryRecord[] {
 }
 
 /** Returns one row for each named bill, and one for the rest of the amount. */
-function splitByBill(
+function splitEntryByBill(
   entry: EntryRecord,
   element: XmlElement,
   voucherDate: EpochDay,
 ): EntryRecord[] {
-  const rows = findAll(element, 'BILLALLOCATIONS.LIST').flatMap(bill => {
-    const billRef = getText(bill, 'NAME');
-    const billType = getText(bill, 'BILLTYPE');
-    const amount = getAmount(bill, 'AMOUNT');
-    if (!billRef || !amount || billType === 'On Account') {
-      return [];
-    }
-    // Manual exports omit BILLDATE. Only a new bill has the date of its voucher.
-    const billDate =
-      getDate(bill, 'BILLDATE') ??
-      (billType === 'Agst Ref' ? undefined : voucherDate);
-    return [{ ...entry, amount, billRef, dueDate: getDueDate(bill, billDate) }];
-  });
-  const remainder = rows.reduce(
-    (amount, row) => amount - row.amount,
-    entry.amount,
+  const rows = findDescendants(element, 'BILLALLOCATIONS.LIST').flatMap(
+    bill => {
+      const billRef = getText(bill, 'NAME');
+      const billType = getText(bill, 'BILLTYPE');
+      const amount = getAmount(bill, 'AMOUNT');
+      if (!billRef || !amount || billType === 'On Account') {
+        return [];
+      }
+      // Manual exports omit BILLDATE. Only a new bill has the date of its voucher.
+      const billDate =
+        getDate(bill, 'BILLDATE') ??
+        (billType === 'Agst Ref' ? undefined : voucherDate);
+      return [
+        { ...entry, amount, billRef, dueDate: getDueDate(bill, billDate) },
+      ];
+    },
   );
+  const remainder = entry.amount - sumBy(rows, row => row.amount);
   return remainder !== 0 || rows.length === 0
     ? [...rows, { ...entry, amount: remainder }]
     : rows;
@@ -54,22 +62,19 @@ function parseEntryList(
   listTag: string,
   voucherDate: EpochDay,
 ): EntryRecord[] {
-  return findAll(voucher, listTag).flatMap(element =>
+  return findDescendants(voucher, listTag).flatMap(element =>
     parseEntry(element, 'LEDGERNAME').flatMap(entry =>
-      splitByBill(entry, element, voucherDate),
+      splitEntryByBill(entry, element, voucherDate),
     ),
   );
 }
 
-function sumByLedger(entries: EntryRecord[]): EntryRecord[] {
-  const totals = new Map<string, EntryRecord>();
-  for (const entry of entries) {
-    totals.set(entry.ledgerName, {
-      ...entry,
-      amount: entry.amount + (totals.get(entry.ledgerName)?.amount ?? 0),
-    });
-  }
-  return [...totals.values()];
+function sumEntriesByLedger(entries: EntryRecord[]): EntryRecord[] {
+  const entriesByLedger = groupBy(entries, entry => entry.ledgerName);
+  return [...entriesByLedger.values()].map(ledgerEntries => ({
+    ...ledgerEntries[0],
+    amount: sumBy(ledgerEntries, entry => entry.amount),
+  }));
 }
 
 /** A manual export of a payroll voucher lists the pay heads under its employees only. */
@@ -81,13 +86,13 @@ function parseUnlistedPayHeads(
     return [];
   }
   const listedNames = new Set(listedEntries.map(entry => entry.ledgerName));
-  const payHeads = findAll(
+  const payHeads = findDescendants(
     voucher,
     'CATEGORYENTRY.LIST',
     'EMPLOYEEENTRIES.LIST',
     'PAYHEADALLOCATIONS.LIST',
   );
-  return sumByLedger(
+  return sumEntriesByLedger(
     payHeads.flatMap(payHead => parseEntry(payHead, 'PAYHEADNAME')),
   ).filter(entry => !listedNames.has(entry.ledgerName));
 }
@@ -99,10 +104,10 @@ function parseInvoiceEntries(
   voucherDate: EpochDay,
 ): EntryRecord[] {
   const allocations = itemElements
-    .flatMap(item => findAll(item, 'ACCOUNTINGALLOCATIONS.LIST'))
+    .flatMap(item => findDescendants(item, 'ACCOUNTINGALLOCATIONS.LIST'))
     .flatMap(allocation => parseEntry(allocation, 'LEDGERNAME'));
   return parseEntryList(voucher, 'LEDGERENTRIES.LIST', voucherDate).concat(
-    sumByLedger(allocations),
+    sumEntriesByLedger(allocations),
   );
 }
 

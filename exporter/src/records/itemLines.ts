@@ -1,5 +1,5 @@
 import {
-  findAll,
+  findDescendants,
   findChild,
   getFlag,
   getLines,
@@ -10,7 +10,7 @@ import {
 import { getAmount, getNumber } from '../xml/numbers';
 import { omitEmptyList } from './emptyValues';
 import { parseTaxDetails } from './tax';
-import type { ItemLineRecord, BatchRecord } from './types';
+import type { BatchRecord, ItemLineRecord } from './types';
 
 /** Each set of lists repeats the one before it. Releases before TallyPrime use the second for invoices. */
 const ITEM_LIST_TAGS = [
@@ -21,7 +21,7 @@ const ITEM_LIST_TAGS = [
 
 export function findItemElements(voucher: XmlElement): XmlElement[] {
   const candidates = ITEM_LIST_TAGS.map(tags =>
-    tags.flatMap(tag => findAll(voucher, tag)),
+    tags.flatMap(tag => findDescendants(voucher, tag)),
   );
   return (
     candidates.find(elements =>
@@ -40,6 +40,7 @@ export function getBatchKey(batch: XmlElement): string | undefined {
 
 function parseBatch(batch: XmlElement, figures: XmlElement): BatchRecord {
   return {
+    godownName: getText(batch, 'GODOWNNAME'),
     batchKey: getBatchKey(batch),
     trackingNumber: getSelection(batch, 'TRACKINGNUMBER'),
     quantityText: getText(figures, 'ACTUALQTY'),
@@ -49,7 +50,7 @@ function parseBatch(batch: XmlElement, figures: XmlElement): BatchRecord {
 
 /** A line with one batch, or none, has the figures of that batch itself. */
 function parseBatches(line: XmlElement): BatchRecord[] {
-  const batches = findAll(line, 'BATCHALLOCATIONS.LIST');
+  const batches = findDescendants(line, 'BATCHALLOCATIONS.LIST');
   return batches.length > 1
     ? batches.map(batch => parseBatch(batch, batch))
     : [parseBatch(batches[0] ?? line, line)];
@@ -86,8 +87,8 @@ function parseInventoryAllocations(
   voucher: XmlElement,
   entryListTag: string,
 ): ItemLineRecord[] {
-  return findAll(voucher, entryListTag).flatMap(entry =>
-    findAll(entry, 'INVENTORYALLOCATIONS.LIST').flatMap(line =>
+  return findDescendants(voucher, entryListTag).flatMap(entry =>
+    findDescendants(entry, 'INVENTORYALLOCATIONS.LIST').flatMap(line =>
       parseItemLine(line, entry),
     ),
   );

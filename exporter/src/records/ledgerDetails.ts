@@ -6,7 +6,7 @@ import {
   getRequiredDate,
 } from '../xml/dates';
 import {
-  findAll,
+  findDescendants,
   findChild,
   getFlag,
   getLines,
@@ -53,7 +53,7 @@ function parseMobile(
       countryCode: getText(ledger, 'LEDGERCOUNTRYISDCODE'),
     };
   }
-  const contact = findAll(ledger, 'CONTACTDETAILS.LIST').find(row =>
+  const contact = findDescendants(ledger, 'CONTACTDETAILS.LIST').find(row =>
     getFlag(row, 'ISDEFAULTWHATSAPPNUM'),
   );
   return {
@@ -76,20 +76,22 @@ function parseBankDetails(ledger: XmlElement): BankDetails | undefined {
 }
 
 function parseOpeningBills(ledger: XmlElement): LedgerRecord['openingBills'] {
-  const bills = findAll(ledger, 'BILLALLOCATIONS.LIST').flatMap(bill => {
-    const billRef = getText(bill, 'NAME');
-    const amount = getAmount(bill, 'OPENINGBALANCE');
-    const date = getDate(bill, 'BILLDATE');
-    return billRef && amount
-      ? [{ billRef, amount, date, dueDate: getDueDate(bill, date) }]
-      : [];
-  });
+  const bills = findDescendants(ledger, 'BILLALLOCATIONS.LIST').flatMap(
+    bill => {
+      const billRef = getText(bill, 'NAME');
+      const amount = getAmount(bill, 'OPENINGBALANCE');
+      const date = getDate(bill, 'BILLDATE');
+      return billRef && amount
+        ? [{ billRef, amount, date, dueDate: getDueDate(bill, date) }]
+        : [];
+    },
+  );
   return omitEmptyList(bills);
 }
 
 function parseClosingValues(ledger: XmlElement): LedgerRecord['closingValues'] {
   return omitEmptyList(
-    findAll(ledger, 'LEDGERCLOSINGVALUES.LIST').map(row => ({
+    findDescendants(ledger, 'LEDGERCLOSINGVALUES.LIST').map(row => ({
       date: getRequiredDate(row, 'DATE'),
       amount: getAmount(row, 'AMOUNT') ?? 0,
     })),

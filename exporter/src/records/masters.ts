@@ -1,6 +1,6 @@
 import {
   createLocatedError,
-  findAll,
+  findDescendants,
   getAttribute,
   getFlag,
   getLocation,
@@ -31,8 +31,11 @@ export function getObjectName(element: XmlElement): string {
   const name =
     getAttribute(element, 'NAME') ??
     getText(element, 'NAME') ??
-    getText(findAll(element, 'NAME.LIST')[0], 'NAME') ??
-    getText(findAll(element, 'LANGUAGENAME.LIST', 'NAME.LIST')[0], 'NAME');
+    getText(findDescendants(element, 'NAME.LIST')[0], 'NAME') ??
+    getText(
+      findDescendants(element, 'LANGUAGENAME.LIST', 'NAME.LIST')[0],
+      'NAME',
+    );
   if (!name) {
     throw createLocatedError(element, `this ${element.tag} has no name.`);
   }
@@ -70,7 +73,7 @@ function parseStockItem(element: XmlElement): StockItemRecord {
     openingQuantityText: getText(element, 'OPENINGBALANCE'),
     openingValue: getAmount(element, 'OPENINGVALUE'),
     openingBatches: omitEmptyList(
-      findAll(element, 'BATCHALLOCATIONS.LIST').map(batch => ({
+      findDescendants(element, 'BATCHALLOCATIONS.LIST').map(batch => ({
         batchKey: getBatchKey(batch),
         quantityText: getText(batch, 'OPENINGBALANCE'),
       })),
@@ -86,6 +89,7 @@ export function createMasterRecords(): MasterRecords {
     voucherTypes: [],
     stockGroups: [],
     stockItems: [],
+    godowns: [],
   };
 }
 
@@ -120,5 +124,6 @@ export function createMasterHandlers(masters: MasterRecords): ElementHandlers {
     VOUCHERTYPE: createMasterHandler(masters.voucherTypes, parseMaster),
     STOCKGROUP: createMasterHandler(masters.stockGroups, parseStockGroup),
     STOCKITEM: createMasterHandler(masters.stockItems, parseStockItem),
+    GODOWN: createMasterHandler(masters.godowns, parseMaster),
   };
 }

@@ -6,7 +6,7 @@ import type {
 import { formatIsoDate } from '../../../src/accounting/dates';
 import { findDate } from '../xml/dates';
 import {
-  findAll,
+  findDescendants,
   findChild,
   getFlag,
   getLines,
@@ -32,8 +32,8 @@ function joinFields(rows: XmlElement[], tag: string): string | undefined {
 }
 
 function parseDispatch(voucher: XmlElement): DispatchDetails | undefined {
-  const deliveryNotes = findAll(voucher, 'INVOICEDELNOTES.LIST');
-  const orders = findAll(voucher, 'INVOICEORDERLIST.LIST');
+  const deliveryNotes = findDescendants(voucher, 'INVOICEDELNOTES.LIST');
+  const orders = findDescendants(voucher, 'INVOICEORDERLIST.LIST');
   return omitEmptyFields({
     deliveryNote:
       joinFields(deliveryNotes, 'BASICSHIPDELIVERYNOTE') ??
@@ -70,7 +70,7 @@ function getEwayAddress(
 }
 
 function parseEwayBill(ewayBill: XmlElement): EwayDetails | undefined {
-  const transport = findAll(ewayBill, 'TRANSPORTDETAILS.LIST').at(-1);
+  const transport = findDescendants(ewayBill, 'TRANSPORTDETAILS.LIST').at(-1);
   return omitEmptyFields({
     date: getIsoDate(ewayBill, 'BILLDATE'),
     validUntil: getIsoDate(ewayBill, 'VALIDUPTO'),
@@ -88,7 +88,7 @@ function parseEwayBill(ewayBill: XmlElement): EwayDetails | undefined {
 export function parsePrintDetails(
   voucher: XmlElement,
 ): VoucherPrintDetails | undefined {
-  const ewayBill = findAll(voucher, 'EWAYBILLDETAILS.LIST').findLast(
+  const ewayBill = findDescendants(voucher, 'EWAYBILLDETAILS.LIST').findLast(
     bill => findChild(bill, 'BILLNUMBER') && !getFlag(bill, 'ISCANCELLED'),
   );
   return omitEmptyFields({

@@ -1,7 +1,7 @@
 import type { EpochDay } from '@lekhapal/workbook';
 import { findTaxType } from '../../../src/accounting/taxTypes';
 import { findDate } from '../xml/dates';
-import { findAll, getText, type XmlElement } from '../xml/element';
+import { findDescendants, getText, type XmlElement } from '../xml/element';
 import { getNumber } from '../xml/numbers';
 import { omitEmptyList } from './emptyValues';
 import type { DatedValue, TaxDetails, TaxHistory } from './types';
@@ -25,7 +25,7 @@ function getTotalRate(rateDetails: XmlElement[]): number | undefined {
 export function parseTaxDetails(line: XmlElement): TaxDetails {
   return {
     hsn: getText(line, 'GSTHSNNAME'),
-    gstRate: getTotalRate(findAll(line, 'RATEDETAILS.LIST')),
+    gstRate: getTotalRate(findDescendants(line, 'RATEDETAILS.LIST')),
   };
 }
 
@@ -35,18 +35,33 @@ export function parseHistory<Value>(
   listTag: string,
   getValue: (row: XmlElement) => Value | undefined,
 ): DatedValue<Value>[] | undefined {
-  const history = findAll(master, listTag).map(row => ({
+  const history = findDescendants(master, listTag).map(row => ({
     from: findDate(row, 'APPLICABLEFROM') ?? 0,
     value: getValue(row),
   }));
   return omitEmptyList(history.sort((left, right) => left.from - right.from));
 }
 
-export function getValueOn<Value>(
+function getValueOnDate<Value>(
   history: DatedValue<Value>[] | undefined,
   date: EpochDay,
 ): Value | undefined {
   return history?.findLast(row => row.from <= date)?.value;
+}
+
+/** Takes the HSN and the rate each from the first of `masters` that has one on `date`. */
+export function inheritTaxDetails(
+  masters: (TaxHistory | undefined)[],
+  date: EpochDay,
+): TaxDetails {
+  return {
+    hsn: masters
+      .map(master => getValueOnDate(master?.hsnHistory, date))
+      .find(hsn => hsn !== undefined),
+    gstRate: masters
+      .map(master => getValueOnDate(master?.gstRateHistory, date))
+      .find(rate => rate !== undefined),
+  };
 }
 
 function getMasterRate(gstDetails: XmlElement): number | undefined {
@@ -56,7 +71,11 @@ function getMasterRate(gstDetails: XmlElement): number | undefined {
   return isUntaxed
     ? 0
     : getTotalRate(
-        findAll(gstDetails, 'STATEWISEDETAILS.LIST', 'RATEDETAILS.LIST'),
+        findDescendants(
+          gstDetails,
+          'STATEWISEDETAILS.LIST',
+          'RATEDETAILS.LIST',
+        ),
       );
 }
 

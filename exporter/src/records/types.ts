@@ -98,9 +98,10 @@ export interface MasterRecords {
   voucherTypes: MasterRecord[];
   stockGroups: StockGroupRecord[];
   stockItems: StockItemRecord[];
+  godowns: MasterRecord[];
 }
 
-export interface EntryRecord {
+export interface EntryRecord extends TaxDetails {
   ledgerName: string;
   amount: Paise;
   billRef?: string;
@@ -108,12 +109,11 @@ export interface EntryRecord {
   isForeign?: boolean;
   /** The entry posts item lines, which carry the tax details. */
   hasItems?: boolean;
-  hsn?: string;
-  gstRate?: number;
 }
 
 /** The part of an item line that is in one godown and batch. */
 export interface BatchRecord {
+  godownName?: string;
   /** Identifies the godown and batch. Absent if the XML names no godown. */
   batchKey?: string;
   trackingNumber?: string;

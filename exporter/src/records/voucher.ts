@@ -1,3 +1,4 @@
+import type { EpochDay } from '@lekhapal/workbook';
 import { formatDate } from '../../../src/accounting/dates';
 import { getRequiredDate } from '../xml/dates';
 import {
@@ -29,7 +30,7 @@ function getStatus(element: XmlElement): VoucherRecord['status'] {
 
 function parseLines(
   element: XmlElement,
-  date: number,
+  date: EpochDay,
 ): Pick<VoucherRecord, 'entries' | 'itemLines'> {
   const itemElements = findItemElements(element);
   const itemLines = parseItemLines(element, itemElements);

@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { computeDigest } from '../digest';
-import { readStateFile, writePrivateFile } from '../files/privateFiles';
+import { readStateFile, writePrivateFile } from '../privateFiles';
 import type { CompanyRecord } from '../records/types';
 
 /** Increase this when parsing changes, so that records parsed by an earlier release are requested again. */

@@ -7,7 +7,7 @@ import { buildRequestXml, type CollectionRequest } from './requestXml';
 
 export interface TallyConnection {
   url: string;
-  /** The longest time that Tally may stay silent during one request. */
+  /** The socket's idle timeout. */
   timeoutMs: number;
 }
 
@@ -41,7 +41,7 @@ function createUnreachableError(
   );
 }
 
-function createOtherProgramError(url: string): ExportError {
+function createUnexpectedResponseError(url: string): ExportError {
   return new ExportError(
     'tally',
     `The program at ${url} did not answer as Tally does. Check Tally's port and --tally-url.`,
@@ -56,7 +56,7 @@ async function readResponse(
 ): Promise<void> {
   if (response.statusCode !== 200) {
     response.destroy();
-    throw createOtherProgramError(url);
+    throw createUnexpectedResponseError(url);
   }
   let status: string | undefined;
   const isUtf16 = /utf-16/i.test(response.headers['content-type'] ?? '');
@@ -77,7 +77,7 @@ async function readResponse(
     },
   );
   if (status !== '1') {
-    throw createOtherProgramError(url);
+    throw createUnexpectedResponseError(url);
   }
 }
 
@@ -92,7 +92,7 @@ export async function requestCollection(
     BYTE_ORDER_MARK + buildRequestXml(request),
     'utf16le',
   );
-  const timeout = new AbortController();
+  const timeoutController = new AbortController();
   const httpRequest = createHttpRequest(connection.url, {
     method: 'POST',
     headers: {
@@ -101,16 +101,16 @@ export async function requestCollection(
     },
     agent: false,
     timeout: connection.timeoutMs,
-    signal: timeout.signal,
+    signal: timeoutController.signal,
   });
-  httpRequest.on('timeout', () => timeout.abort()).end(body);
+  httpRequest.on('timeout', () => timeoutController.abort()).end(body);
   try {
     const [response] = await once(httpRequest, 'response');
     httpRequest.on('error', error => response.destroy(error));
     await readResponse(response, connection, request.type, handleObject);
   } catch (error) {
     const code = getErrorCode(error);
-    if (timeout.signal.aborted) {
+    if (timeoutController.signal.aborted) {
       throw createTimeoutError(connection);
     }
     if (error instanceof XmlSyntaxError || code === 'ECONNRESET') {

@@ -61,6 +61,7 @@ export const MASTER_COLLECTIONS: Record<keyof MasterRecords, Collection> = {
       'BATCHALLOCATIONS.*',
     ],
   },
+  godowns: { type: 'Godown', fields: MASTER_FIELDS },
 };
 
 /**

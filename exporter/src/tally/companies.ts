@@ -12,7 +12,7 @@ import {
 } from './client';
 import { COMPANY_COLLECTION } from './collections';
 
-/** Tally lists its companies at once, so a longer silence means an open dialog. */
+/** Tally lists its companies at once, so a timeout means an open dialog. */
 const COMPANY_LIST_TIMEOUT_MS = 30_000;
 
 /** Returns the companies that are open in Tally, or only the one named `companyName`. Throws if there is none. */
@@ -35,8 +35,11 @@ export async function listCompanies(
       'No company is loaded in Tally. Open your company in Tally.',
     );
   }
+  if (companyName === undefined) {
+    return companies;
+  }
   const matches = companies.filter(
-    ({ name }) => getNameKey(name) === getNameKey(companyName ?? name),
+    ({ name }) => getNameKey(name) === getNameKey(companyName),
   );
   if (matches.length === 0) {
     const openNames = companies.map(({ name }) => `"${name}"`).join(', ');
@@ -70,7 +73,7 @@ export function resolveBooksFrom(
 }
 
 /** A restored copy keeps its GUID, so with the original open the two would overwrite one workbook. */
-export function checkWorkbookIsUnshared(
+export function checkForDuplicateCompany(
   company: CompanyRecord,
   openCompanies: CompanyRecord[],
   requestedDate: EpochDay | undefined,

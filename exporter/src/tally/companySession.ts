@@ -1,6 +1,5 @@
 import type { EpochDay } from '@lekhapal/workbook';
 import { formatPeriod, type Period } from '../../../src/accounting/periods';
-import { getCompanyYear } from '../conversion/company';
 import { ExportError } from '../exportError';
 import type { CompanyRecord } from '../records/types';
 import { findDate } from '../xml/dates';
@@ -17,34 +16,6 @@ export interface CompanySession {
   today: EpochDay;
   cacheDirectory: string;
   reportProgress(message: string): void;
-}
-
-/** Cuts `range` at the boundaries of the months or years that `getEnclosingPeriod` returns. */
-export function splitPeriod(
-  range: Period,
-  getEnclosingPeriod: (date: EpochDay) => Period,
-): Period[] {
-  const periods: Period[] = [];
-  for (
-    let from = range.from;
-    from <= range.to;
-    from = getEnclosingPeriod(from).to + 1
-  ) {
-    periods.push({ from, to: Math.min(getEnclosingPeriod(from).to, range.to) });
-  }
-  return periods;
-}
-
-/** Returns the financial years from `booksFrom`, which can cut the first, to the one that contains `lastDate`. */
-export function listFinancialYears(
-  { company, booksFrom }: CompanySession,
-  lastDate: EpochDay,
-): Period[] {
-  const getYear = (date: EpochDay): Period => getCompanyYear(company, date);
-  return splitPeriod(
-    { from: booksFrom, to: getYear(Math.max(booksFrom, lastDate)).to },
-    getYear,
-  );
 }
 
 export function createWrongPeriodError(period: Period): ExportError {

@@ -17,12 +17,8 @@ import {
   LEDGER_BALANCE_COLLECTION,
   STOCK_BALANCE_COLLECTION,
 } from './collections';
-import {
-  type CompanySession,
-  listFinancialYears,
-  requestMasters,
-  splitPeriod,
-} from './companySession';
+import { type CompanySession, requestMasters } from './companySession';
+import { listFinancialYears, splitPeriod } from './periods';
 import type { MonthListing } from './readVouchers';
 
 const AVERAGE_COSTING_METHOD = 'Avg. Cost';
@@ -89,8 +85,11 @@ async function runQuery<Row>(
   getInputs: BalanceInputsGetter,
   query: BalanceQuery<Row>,
 ): Promise<Row[]> {
+  if (query.masters.length === 0) {
+    return [];
+  }
   const rowsByPeriod: Row[][] = [];
-  for (const period of query.masters.length > 0 ? query.periods : []) {
+  for (const period of query.periods) {
     rowsByPeriod.push(
       await getCachedValue(session.cacheDirectory, {
         name: `${query.cacheName}-${formatIsoDate(getMonth(period.to).from)}`,

@@ -10,7 +10,7 @@ import type { CompanySession } from './companySession';
 import { readBalances } from './readBalances';
 import { readCompanyGstin, readMasters } from './readMasters';
 import { listMonths, readVouchers } from './readVouchers';
-import { verifyDeletions } from './verifyDeletions';
+import { checkDeletions } from './checkDeletions';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -53,7 +53,7 @@ async function readRecords(
     voucherMonths,
     balances,
   };
-  await verifyDeletions(cacheDirectory, records, options.acceptsDeletions);
+  await checkDeletions(cacheDirectory, records, options.acceptsDeletions);
   return records;
 }
 

@@ -3,11 +3,8 @@ import { createMasterHandlers, createMasterRecords } from '../records/masters';
 import type { MasterRecords } from '../records/types';
 import { IncompleteResponseError, requestCollection } from './client';
 import { MASTER_COLLECTIONS, TAX_UNIT_COLLECTION } from './collections';
-import {
-  type CompanySession,
-  listFinancialYears,
-  requestMasters,
-} from './companySession';
+import { type CompanySession, requestMasters } from './companySession';
+import { listFinancialYears } from './periods';
 
 async function countObjects(
   { connection, company }: CompanySession,

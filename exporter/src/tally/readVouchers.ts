@@ -15,12 +15,8 @@ import { getText, type XmlElement } from '../xml/element';
 import { getCachedValue } from './cache';
 import { IncompleteResponseError, requestCollection } from './client';
 import { VOUCHER_FIELDS, VOUCHER_LIST_TAGS } from './collections';
-import {
-  type CompanySession,
-  createWrongPeriodError,
-  listFinancialYears,
-  splitPeriod,
-} from './companySession';
+import { type CompanySession, createWrongPeriodError } from './companySession';
+import { containsDate, listFinancialYears, splitPeriod } from './periods';
 import { buildDateFilter } from './requestXml';
 
 /** A summary of one month's vouchers, from a list without their lines. */
@@ -48,7 +44,7 @@ async function requestVouchers<Row>(
   };
   await requestCollection(connection, request, element => {
     const date = getRequiredDate(element, 'DATE');
-    if (date < period.from || date > period.to) {
+    if (!containsDate(period, date)) {
       throw createWrongPeriodError(period);
     }
     rows.push(parseRow(element));
@@ -76,9 +72,7 @@ async function listMonthsOfYear(
     }),
   );
   return splitPeriod(year, getMonth).map(period => {
-    const rows = yearRows.filter(
-      ({ date }) => date >= period.from && date <= period.to,
-    );
+    const rows = yearRows.filter(row => containsDate(period, row.date));
     return {
       period,
       voucherCount: rows.length,
@@ -126,26 +120,32 @@ async function requestMonth(
   return vouchers;
 }
 
+function indexMastersByName<Master extends MasterRecord>(
+  masters: Master[],
+): Map<string | undefined, Master> {
+  return new Map(masters.map(master => [master.name, master]));
+}
+
 /**
- * Returns a function that resolves each master name in a voucher to its GUID. A rename changes no
+ * Returns a function that resolves the master names in a voucher to GUIDs and units. A rename changes no
  * voucher's ALTERID, so this is what shows that a cached voucher holds an old name.
  */
-function createGuidResolver(
+function createNameResolver(
   masters: MasterRecords,
 ): (voucher: VoucherRecord) => unknown {
-  const [ledgerGuids, itemGuids, typeGuids] = [
-    masters.ledgers,
-    masters.stockItems,
-    masters.voucherTypes,
-  ].map(
-    (records: MasterRecord[]) =>
-      new Map(records.map(record => [record.name, record.guid])),
-  );
+  const voucherTypes = indexMastersByName(masters.voucherTypes);
+  const ledgers = indexMastersByName(masters.ledgers);
+  const stockItems = indexMastersByName(masters.stockItems);
+  const godowns = indexMastersByName(masters.godowns);
   return voucher => [
-    typeGuids.get(voucher.typeName),
-    ledgerGuids.get(voucher.partyLedgerName ?? ''),
-    voucher.entries.map(entry => ledgerGuids.get(entry.ledgerName)),
-    voucher.itemLines.map(line => itemGuids.get(line.itemName)),
+    voucherTypes.get(voucher.typeName)?.guid,
+    ledgers.get(voucher.partyLedgerName)?.guid,
+    voucher.entries.map(entry => ledgers.get(entry.ledgerName)?.guid),
+    voucher.itemLines.map(({ itemName, batches }) => [
+      stockItems.get(itemName)?.guid,
+      stockItems.get(itemName)?.unitText,
+      batches.map(batch => godowns.get(batch.godownName)?.guid),
+    ]),
   ];
 }
 
@@ -155,7 +155,7 @@ export async function readVouchers(
   months: MonthListing[],
   masters: MasterRecords,
 ): Promise<Loader<VoucherRecord[]>[]> {
-  const resolveGuids = createGuidResolver(masters);
+  const resolveNames = createNameResolver(masters);
   const voucherMonths: Loader<VoucherRecord[]>[] = [];
   for (const month of months) {
     const monthVouchers = await getCachedValue<VoucherRecord[]>(
@@ -164,7 +164,7 @@ export async function readVouchers(
         name: `vouchers-${formatIsoDate(month.period.from)}`,
         getInputs: vouchers => [
           month.versionsDigest,
-          vouchers.map(resolveGuids),
+          vouchers.map(resolveNames),
         ],
         loadValue: () => requestMonth(session, month),
       },

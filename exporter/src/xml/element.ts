@@ -40,7 +40,7 @@ export function findChild(
 }
 
 /** Returns the descendants at `tagPath`, in document order. */
-export function findAll(
+export function findDescendants(
   element: XmlElement | undefined,
   ...tagPath: string[]
 ): XmlElement[] {
@@ -86,7 +86,9 @@ export function getLines(
   element: XmlElement | undefined,
   tag: string,
 ): string | undefined {
-  const lines = findAll(element, `${tag}.LIST`, tag).map(line => line.text);
+  const lines = findDescendants(element, `${tag}.LIST`, tag).map(
+    line => line.text,
+  );
   return joinText(lines, '\n') ?? getText(element, tag);
 }
 

@@ -21,9 +21,12 @@ export class XmlSyntaxError extends ExportError {}
 
 /** Tally prefixes its built-in values with this character. */
 const RESERVED_MARKER = '\x04';
-const EMPTY_VALUE_PATTERN = /^\x04\s*(Primary|Not Applicable|End of List)$/;
+const EMPTY_VALUE_PATTERN =
+  /^\x04\s*(Primary|Not Applicable|Not Found|End of List)$/;
+
+/** Excludes NUL, so that UTF-16 decoded as UTF-8 is a syntax error instead of corrupt text. */
 const CONTROL_CHARACTER_PATTERN =
-  /[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\ufffe\uffff]/g;
+  /[\x01-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\ufffe\uffff]/g;
 
 function sanitizeChunk(chunk: string): string {
   return chunk

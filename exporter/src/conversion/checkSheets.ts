@@ -53,7 +53,7 @@ function parseSheets<Result>(
 }
 
 /** Runs the app's parser, with its limits, so that no export can break the phone's sync. */
-export function validateSheets(compressedSheets: CompressedSheets): void {
+export function checkSheets(compressedSheets: CompressedSheets): void {
   const { controlTitles, masterTitles, balanceTitles, partitions } =
     getWorkbookLayout(Object.keys(compressedSheets));
   const knownIds = parseSheets(

@@ -6,7 +6,7 @@ import type { CompanyRecord } from '../records/types';
 import type { ElementHandlers } from '../xml/readElements';
 
 /** What a set of XML files says about its company. */
-export interface CompanyMentions {
+export interface CompanyMetadata {
   /** The names in the headers of manual exports. */
   currentNames: Set<string>;
   companies: CompanyRecord[];
@@ -14,36 +14,34 @@ export interface CompanyMentions {
 }
 
 export function createCompanyHandlers(
-  mentions: CompanyMentions,
+  metadata: CompanyMetadata,
 ): ElementHandlers {
   return {
-    SVCURRENTCOMPANY: element => mentions.currentNames.add(element.text),
-    COMPANY: element =>
-      parseCompanies(element).forEach(company =>
-        mentions.companies.push(company),
-      ),
+    SVCURRENTCOMPANY: element => metadata.currentNames.add(element.text),
+    COMPANY: element => metadata.companies.push(...parseCompanies(element)),
     TAXUNIT: element => {
-      mentions.gstin ??= getRegistrationGstin(element);
+      metadata.gstin ??= getRegistrationGstin(element);
     },
   };
 }
 
 /** `requestedName` picks among the companies of the files or, if they have just one, renames it. */
 export function resolveCompany(
-  { currentNames, companies, gstin }: CompanyMentions,
+  { currentNames, companies, gstin }: CompanyMetadata,
   requestedName: string | undefined,
   reportWarning: (message: string) => void,
 ): CompanyRecord {
-  const names = [
-    ...(currentNames.size > 0
-      ? currentNames
-      : new Set(companies.map(company => company.name))),
-  ];
+  const names =
+    currentNames.size > 0
+      ? [...currentNames]
+      : [...new Set(companies.map(company => company.name))];
   const nameInFiles = names.length === 1 ? names[0] : requestedName;
   if (!nameInFiles) {
     throw new ExportError(
       'usage',
-      'The files do not name a single company. Give its name with --company.',
+      names.length === 0
+        ? 'The files do not name their company. Give its name with --company.'
+        : `The files name several companies (${names.join('; ')}). Export each company by itself. If the files are one company's books, give its name with --company.`,
     );
   }
   if (currentNames.size > 1) {

@@ -1,6 +1,6 @@
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { getErrorCode } from '../exportError';
+import { getErrorCode } from './exportError';
 
 /** Replaces `path` atomically with a file that only the current user can read. */
 export async function writePrivateFile(

@@ -4,9 +4,10 @@ import type { Period } from '../../../src/accounting/periods';
 import { getCompanyYear } from '../conversion/company';
 import { createConversionContext } from '../conversion/context';
 import { loadExportedVouchers } from '../conversion/voucherMonths';
-import { readStateFile, writePrivateFile } from '../files/privateFiles';
+import { readStateFile, writePrivateFile } from '../privateFiles';
 import type { CompanyRecords, VoucherRecord } from '../records/types';
 import { IncompleteResponseError } from './client';
+import { containsDate } from './periods';
 
 interface ReadSummary {
   voucherIds: string[];
@@ -14,7 +15,7 @@ interface ReadSummary {
   differingLedgerNames: string[];
 }
 
-/** A lost voucher moves at least two ledgers. One alone is Profit & Loss A/c or a revaluation. */
+/** A missing voucher changes at least two ledgers. One alone is Profit & Loss A/c or a revaluation. */
 const MIN_DIFFERING_LEDGER_COUNT = 2;
 
 /** Each ledger's total over `period`, by name. */
@@ -47,7 +48,7 @@ function postVoucher(
   { date, entries }: VoucherRecord,
   { period, amounts }: LedgerTotals,
 ): void {
-  if (date >= period.from && date <= period.to) {
+  if (containsDate(period, date)) {
     entries.forEach(({ ledgerName, amount }) =>
       amounts.set(ledgerName, (amounts.get(ledgerName) ?? 0) + amount),
     );
@@ -82,7 +83,10 @@ function summarizeRead(records: CompanyRecords): ReadSummary {
   };
 }
 
-function hasLostVouchers(previous: ReadSummary, current: ReadSummary): boolean {
+function hasUnconfirmedDeletions(
+  previous: ReadSummary,
+  current: ReadSummary,
+): boolean {
   const currentIds = new Set(current.voucherIds);
   const previousNames = new Set(previous.differingLedgerNames);
   const newNames = current.differingLedgerNames.filter(
@@ -98,7 +102,7 @@ function hasLostVouchers(previous: ReadSummary, current: ReadSummary): boolean {
  * A voucher that both the list and the full response lack looks deleted. A real deletion also changes
  * Tally's balances, so throw if vouchers are gone and ledgers that agreed with those balances no longer do.
  */
-export async function verifyDeletions(
+export async function checkDeletions(
   cacheDirectory: string,
   records: CompanyRecords,
   acceptsDeletions: boolean,
@@ -106,7 +110,11 @@ export async function verifyDeletions(
   const path = join(cacheDirectory, 'last-read.json');
   const previous = await readStateFile<ReadSummary>(path);
   const current = summarizeRead(records);
-  if (previous && !acceptsDeletions && hasLostVouchers(previous, current)) {
+  if (
+    previous &&
+    !acceptsDeletions &&
+    hasUnconfirmedDeletions(previous, current)
+  ) {
     throw new IncompleteResponseError(
       'vouchers: some are gone, but its balances still include them (--replace exports anyway)',
     );
