@@ -58,6 +58,7 @@ function createExtract(
     reference: null,
     narration: null,
     printDetails: {},
+    namedPartyId: null,
     mainLedger: {
       ledgerId,
       name,
@@ -123,6 +124,20 @@ function hasPrivateEntry(
   );
 }
 
+function hasOtherNamedParty(
+  { namedPartyId }: VoucherDetail,
+  ledgerId: string,
+): boolean {
+  return namedPartyId !== null && namedPartyId !== ledgerId;
+}
+
+function isInvoiceParty(voucher: VoucherDetail, ledgerId: string): boolean {
+  return (
+    ledgerId === voucher.totals.mainLedgerId &&
+    !hasOtherNamedParty(voucher, ledgerId)
+  );
+}
+
 /** True if the voucher has a party, and lines that are not that party's business. */
 export function isSharedVoucher(voucher: VoucherDetail): boolean {
   const parties = getVoucherParties(voucher);
@@ -131,7 +146,7 @@ export function isSharedVoucher(voucher: VoucherDetail): boolean {
   }
   const [{ ledgerId }] = parties;
   return isInvoiceType(voucher.type)
-    ? ledgerId !== voucher.totals.mainLedgerId
+    ? !isInvoiceParty(voucher, ledgerId)
     : hasOtherPostingOnSide(voucher, ledgerId) ||
         hasPrivateEntry(voucher, ledgerId);
 }
@@ -153,7 +168,7 @@ export function restrictVoucherToParty(
   if (!isSharedVoucher(voucher)) {
     return voucher;
   }
-  return isInvoiceType(voucher.type) && ledgerId === voucher.totals.mainLedgerId
+  return isInvoiceType(voucher.type) && isInvoiceParty(voucher, ledgerId)
     ? restrictInvoice(voucher, party)
     : createExtract(voucher, party);
 }

@@ -62,6 +62,8 @@ export interface VoucherDetail {
   reference: string | null;
   narration: string | null;
   printDetails: VoucherPrintDetails;
+  /** The voucher's `partyLedgerId` if that is a debtor or creditor. `printDetails` describe that party. */
+  namedPartyId: string | null;
   mainLedger: MainLedger | null;
   totals: VoucherTotals;
   entries: VoucherEntry[];

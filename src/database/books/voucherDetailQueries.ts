@@ -6,13 +6,19 @@ import type {
 } from '../../accounting/voucherDetail';
 import type { VoucherTotals } from '../../accounting/voucherTotals';
 import type { SqlReader } from '../../platform/sqlite';
-import { IS_VISIBLE_TO_PARTIES } from './partyQueries';
+import { IS_PARTY, IS_VISIBLE_TO_PARTIES } from './partyQueries';
 
 interface VoucherRow
   extends
     Pick<
       VoucherDetail,
-      'number' | 'type' | 'typeName' | 'date' | 'reference' | 'narration'
+      | 'number'
+      | 'type'
+      | 'typeName'
+      | 'date'
+      | 'reference'
+      | 'narration'
+      | 'namedPartyId'
     >,
     Omit<VoucherTotals, 'mainLedgerId'> {
   voucherKey: number;
@@ -67,6 +73,7 @@ export async function selectVoucherDetail(
   const [row] = await reader.query<VoucherRow>(
     `SELECT voucher_key AS voucherKey, number, type, type_name AS typeName, date, cancelled,
       reference, narration, coalesce(details, '{}') AS printDetailsJson,
+      (SELECT ledger_id FROM ledgers WHERE ledger_key = party_ledger_key AND ${IS_PARTY.text}) AS namedPartyId,
       total_amount AS totalAmount, taxable_amount AS taxableAmount, cgst_amount AS cgstAmount,
       sgst_amount AS sgstAmount, igst_amount AS igstAmount, cess_amount AS cessAmount
     FROM vouchers LEFT JOIN voucher_print_details USING (voucher_key)
@@ -85,6 +92,7 @@ export async function selectVoucherDetail(
     cancelled,
     reference,
     narration,
+    namedPartyId,
     printDetailsJson,
     ...amounts
   } = row;
@@ -100,6 +108,7 @@ export async function selectVoucherDetail(
     reference,
     narration,
     printDetails: JSON.parse(printDetailsJson),
+    namedPartyId,
     mainLedger,
     totals: { ...amounts, mainLedgerId: mainLedger?.ledgerId ?? null },
     entries: await selectEntries(reader, voucherKey),

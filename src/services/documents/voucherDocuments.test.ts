@@ -154,6 +154,12 @@ it.each([
     /Verma|777|1,000|Bolt/,
   ],
   [
+    'the buyer details of another party',
+    'Sharma',
+    { party: 'Verma', printDetails: { buyer: { name: 'Verma' } } },
+    /Verma/,
+  ],
+  [
     "a broker's commission",
     'Sharma',
     { entries: { Sharma: 1000, Sales: -1000, Rent: 777, Gupta: -777 } },
