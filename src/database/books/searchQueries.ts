@@ -9,7 +9,7 @@ import {
   type SqlFragment,
 } from '../sqlFragment';
 
-export interface NameTerms {
+interface NameTerms {
   /** A name must contain every one. */
   numerals: readonly string[];
   /** The names that contain the most of this non-empty list come first. */
@@ -121,8 +121,8 @@ function buildNumeralCondition(numeral: string): SqlFragment {
       label => sql`instr(number_order, ${getNumberOrder(label)}) = 0`,
     ),
   );
-  return sql`instr(number_order, ${key}) > 0 AND CASE WHEN ${hasNoYearLabel}
-    THEN ${buildOccurrenceCondition(key, 1)} ELSE ${buildOccurrenceCondition(key, 2)} END`;
+  return sql`instr(number_order, ${key}) > 0
+    AND ((${hasNoYearLabel} AND ${buildOccurrenceCondition(key, 1)}) OR (${buildOccurrenceCondition(key, 2)}))`;
 }
 
 /** Returns the newest vouchers whose number has every one of `numerals`. The scan reads only an index. */
