@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { LOCAL_SALE, openDocumentCompany } from '../documents/documentBooks';
 import { renderScreen } from '../renderApp';
 import { endTrial } from '../signInTestUser';
@@ -7,11 +7,11 @@ async function openScreenAfterTrial(routeName, parameters) {
   const company = await openDocumentCompany([LOCAL_SALE]);
   await endTrial(company.account.runtime);
   renderScreen(company, routeName, parameters);
+  return company.account.runtime.dependencies;
 }
 
 it.each([
   ['Share PDF', 'Voucher', { voucherId: 'sale' }],
-  ['Print', 'Voucher', { voucherId: 'sale' }],
   ['Send to party', 'Voucher', { voucherId: 'sale' }],
   ['Send to party', 'LedgerStatement', { ledgerId: 'Sharma' }],
   ['Share', 'BalanceSheet', {}],
@@ -25,6 +25,16 @@ it.each([
     ).toBeOnTheScreen();
   },
 );
+
+it('prints a voucher after the trial', async () => {
+  const { printer } = await openScreenAfterTrial('Voucher', {
+    voucherId: 'sale',
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Print' }));
+
+  await waitFor(() => expect(printer.printJobs).toHaveLength(1));
+});
 
 it('keeps a voucher readable after the trial', async () => {
   await openScreenAfterTrial('Voucher', { voucherId: 'sale' });

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSharingAction } from '../../hooks/sharing/useSharingAction';
 import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { describeDocumentError } from '../../services/documents/documentError';
 import type { PreparedDocument } from '../../services/documents/preparedDocument';
 import { printDocument, sharePdf } from '../../services/sharing/shareDocument';
 import { AppText } from '../common/AppText';
@@ -12,7 +14,7 @@ import { ButtonRow } from '../common/ButtonRow';
 
 interface PrintAndShareButtonsProps {
   getDocument(): Promise<PreparedDocument>;
-  /** Appears below the two buttons, and gives the reason if they are disabled. */
+  /** Appears below the two buttons, and gives the reason if sharing is disabled. */
   sendButton?: ReactElement | null;
 }
 
@@ -23,8 +25,9 @@ export function PrintAndShareButtons({
 }: PrintAndShareButtonsProps): ReactElement {
   const { t } = useTranslation('documents');
   const account = useAccount();
-  const print = useSharingAction(async () =>
-    printDocument(account, await getDocument()),
+  const print = useAction(
+    async () => printDocument(account, await getDocument()),
+    describeDocumentError,
   );
   const share = useSharingAction(async () =>
     sharePdf(account, await getDocument()),
@@ -37,7 +40,6 @@ export function PrintAndShareButtons({
           variant="secondary"
           icon={Printer}
           label={t('actions.print')}
-          isDisabled={isDisabled}
           isLoading={print.isRunning}
           onPress={print.run}
         />

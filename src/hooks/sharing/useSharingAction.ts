@@ -10,7 +10,7 @@ export interface SharingAction<
   disabledReason: string | undefined;
 }
 
-/** `useAction` for an operation that prints, shares or sends. A refusal shows its own message. */
+/** `useAction` for an operation that shares or sends. A refusal shows its own message. */
 export function useSharingAction<Arguments extends unknown[]>(
   operation: (...parameters: Arguments) => Promise<unknown>,
 ): SharingAction<Arguments> {

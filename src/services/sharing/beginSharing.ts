@@ -6,7 +6,7 @@ import { isSharingAllowed } from '../licence/cachedLicence';
 /** The receiving app can read a shared file long after the share sheet has closed. */
 const CACHED_FILE_LIFETIME_MS = MILLISECONDS_PER_DAY;
 
-/** Precedes everything that leaves the app. Rejects if the licence has ended, and deletes old files. */
+/** Precedes every share and send. Rejects if the licence has ended, and deletes old files. */
 export async function beginSharing(account: AccountContext): Promise<void> {
   const { dependencies, i18n } = account.runtime;
   if (!(await isSharingAllowed(account))) {

@@ -13,11 +13,11 @@ import { beginSharing } from './beginSharing';
 
 export type ReportFormat = 'pdf' | 'csv';
 
+/** Unlike sharing, printing is allowed after the licence has ended. */
 export async function printDocument(
   account: AccountContext,
   document: PreparedDocument,
 ): Promise<void> {
-  await beginSharing(account);
   await account.runtime.dependencies.printer.printHtml(
     document.fileName.replace(/\.pdf$/, ''),
     await document.renderHtml('configured'),
