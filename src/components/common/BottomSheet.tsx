@@ -39,7 +39,12 @@ export function BottomSheet({
         ]}
       >
         <View style={styles.header}>
-          <AppText role="heading" variant="heading" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton
@@ -78,7 +83,7 @@ const useStyles = createStyleHook(colors => ({
     padding: spacing.tiny,
     paddingLeft: spacing.large,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.small },
   content: {
     gap: spacing.medium,
     paddingHorizontal: spacing.large,

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.small,
-    paddingHorizontal: spacing.medium,
+    paddingHorizontal: spacing.small,
     paddingVertical: spacing.tiny,
     borderRadius: radii.medium,
   },

@@ -2,7 +2,7 @@ import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 
-/** Lays buttons out side by side with equal widths. */
+/** Lays two buttons out side by side, or stacks them if a label needs more than half the width. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
   return (
     <View style={styles.row}>
@@ -15,6 +15,6 @@ export function ButtonRow({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.small },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '48%' },
 });

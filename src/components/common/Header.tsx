@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     padding: spacing.tiny,
   },
   withoutBackButton: { paddingLeft: spacing.large },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingRight: spacing.tiny },
 });

@@ -28,6 +28,7 @@ export function LabelledValue({
       <AppText
         variant={isEmphasized ? 'smallFigure' : 'amount'}
         color={color}
+        align="right"
         style={styles.value}
       >
         {value}

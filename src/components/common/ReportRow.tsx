@@ -32,24 +32,33 @@ export function ReportRow({
 }: ReportRowProps): ReactElement {
   const content = (
     <>
-      <View style={styles.columns}>
-        <View style={[styles.titles, { paddingLeft: depth * spacing.medium }]}>
-          <AppText variant={isEmphasized ? 'strong' : 'body'} numberOfLines={2}>
+      <View style={{ paddingLeft: depth * spacing.medium }}>
+        <View style={styles.columns}>
+          <AppText
+            variant={isEmphasized ? 'strong' : 'body'}
+            numberOfLines={2}
+            style={styles.leftColumn}
+          >
             {title}
           </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="secondaryText" numberOfLines={2}>
-              {subtitle}
-            </AppText>
-          ) : null}
-        </View>
-        <View style={styles.amounts}>
           {amount ? (
             <AppText
               variant={isEmphasized ? 'smallFigure' : 'amount'}
               color={amountColor}
             >
               {amount}
+            </AppText>
+          ) : null}
+        </View>
+        <View style={styles.columns}>
+          {subtitle ? (
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              numberOfLines={2}
+              style={styles.leftColumn}
+            >
+              {subtitle}
             </AppText>
           ) : null}
           {amountCaption ? (
@@ -79,7 +88,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.medium,
     paddingVertical: spacing.small,
   },
-  columns: { flexDirection: 'row', gap: spacing.small },
-  titles: { flex: 1 },
-  amounts: { alignItems: 'flex-end' },
+  columns: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: spacing.small,
+  },
+  leftColumn: { flex: 1 },
 });
