@@ -18,7 +18,7 @@ const PNG_BASE64_PREFIX = 'iVBOR';
 /** A signed payload is ASCII, and the largest QR code holds 2,953 bytes. */
 const ENCODABLE_PAYLOAD_PATTERN = /^[ -~\t\r\n]{1,2953}$/;
 
-/** `svg` is the only unescaped value in any template: it holds the library's paths and no input text. */
+/** `svg` is not escaped: it holds the library's paths and no input text. */
 export const QR_PARTIAL = `{{{svg}}}{{^svg}}
   {{#pngBase64}}<img alt="QR code" src="data:image/png;base64,{{pngBase64}}">{{/pngBase64}}
   {{^pngBase64}}<p class="note">QR data is not readable</p>{{/pngBase64}}
@@ -30,9 +30,10 @@ export const UPI_PARTIAL = `<div class="upi">{{>qr}}<p class="small">Scan to pay
  * The lowest error correction level has the largest modules, which scan best from paper. Scanners
  * read every mask, and scoring all eight takes ten times as long as the rest of the encoding.
  * On signed and UPI payloads, mask 2 scores within a tenth of the best one on average.
+ * A single segment skips the search for the shortest mix of modes, which saves few bytes on base64.
  */
 function renderQrSvg(payload: string): Promise<string> {
-  return QRCode.toString(payload, {
+  return QRCode.toString([{ data: payload }], {
     type: 'svg',
     errorCorrectionLevel: 'L',
     maskPattern: 2,

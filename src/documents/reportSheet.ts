@@ -1,3 +1,4 @@
+import Mustache from 'mustache';
 import { formatDate } from '../accounting/dates';
 import { formatAmount, formatBalance } from '../accounting/money';
 import { formatQuantity } from '../accounting/quantities';
@@ -5,7 +6,6 @@ import { renderSheet, type Sheet, type SheetTemplate } from './page';
 import type { PrintContext } from './printContext';
 import type { UpiView } from './qrCode';
 import type { ReportCell, ReportTable, ReportTableRow } from './reportTable';
-import type { CellView, RowView } from './tableView';
 
 /** Deeper rows are not indented further, so that their names keep enough width. */
 const MAX_INDENT_DEPTH = 4;
@@ -14,11 +14,14 @@ const MAX_REGULAR_FONT_COLUMN_COUNT = 7;
 /** Text up to this length, such as a voucher number, stays on one line. */
 const MAX_UNWRAPPED_LENGTH = 16;
 
+/** `renderRow` writes and escapes `rowsHtml`, because a Mustache section is too slow for thousands of rows. */
 const REPORT_TEMPLATE: SheetTemplate = {
   markup: `{{>letterhead}}
 <h1 class="spaced">{{title}}</h1>
 {{#subtitles}}<p class="center subtitle">{{.}}</p>{{/subtitles}}
-<table class="ruled spaced report{{#isDense}} dense{{/isDense}}">{{>table}}</table>
+<table class="ruled spaced report{{#isDense}} dense{{/isDense}}">
+<thead><tr>{{#columns}}<th{{#isNumeric}} class="number"{{/isNumeric}}>{{heading}}</th>{{/columns}}</tr></thead>
+<tbody>{{{rowsHtml}}}</tbody></table>
 {{#upi}}<div class="spaced unbroken">{{>upi}}</div>{{/upi}}`,
   styles: `
 @page { @bottom-right { content: 'Page ' counter(page); font: 7pt sans-serif; } }
@@ -34,9 +37,9 @@ h1 + .subtitle { font-size: 10pt; font-weight: bold; }
 .report .depth-4 > :first-child { padding-left: 17mm; }`,
 };
 
-function formatCell(cell: ReportCell): string {
-  if (cell === null || typeof cell === 'string') {
-    return cell ?? '';
+function formatCell(cell: NonNullable<ReportCell>): string {
+  if (typeof cell === 'string') {
+    return cell;
   }
   switch (cell.kind) {
     case 'amount':
@@ -50,23 +53,25 @@ function formatCell(cell: ReportCell): string {
   }
 }
 
-function buildCellView(text: string, isNumeric: boolean): CellView {
+function renderCell(cell: ReportCell, isNumeric: boolean): string {
+  if (cell === null) {
+    return '<td></td>';
+  }
+  const text = formatCell(cell);
   const textClass = text.length > MAX_UNWRAPPED_LENGTH ? 'text' : 'code';
-  return { text, cellClass: isNumeric ? 'number' : textClass, note: null };
+  return `<td class="${isNumeric ? 'number' : textClass}">${Mustache.escape(text)}</td>`;
 }
 
-function buildRowView(
+function renderRow(
   { columns }: ReportTable,
-  row: ReportTableRow,
-  rowClass: string,
-): RowView {
-  const depth = Math.min(row.depth ?? 0, MAX_INDENT_DEPTH);
-  return {
-    rowClass: depth > 0 ? `${rowClass} depth-${depth}` : rowClass,
-    cells: columns.map(({ isNumeric }, index) =>
-      buildCellView(formatCell(row.cells[index] ?? null), isNumeric),
-    ),
-  };
+  { cells, depth = 0 }: ReportTableRow,
+  rowClass: '' | 'bold' | 'total',
+): string {
+  let html = `<tr class="${rowClass} depth-${Math.min(depth, MAX_INDENT_DEPTH)}">`;
+  for (let index = 0; index < columns.length; index++) {
+    html += renderCell(cells[index] ?? null, columns[index].isNumeric);
+  }
+  return `${html}</tr>`;
 }
 
 export function renderReportSheet(
@@ -78,12 +83,11 @@ export function renderReportSheet(
     title: table.title,
     subtitles: table.subtitles,
     isDense: table.columns.length > MAX_REGULAR_FONT_COLUMN_COUNT,
-    headings: table.columns.map(({ heading, isNumeric }) =>
-      buildCellView(heading, isNumeric),
-    ),
-    rows: table.rows
-      .map(row => buildRowView(table, row, row.isEmphasized ? 'bold' : ''))
-      .concat(table.totalRows.map(row => buildRowView(table, row, 'total'))),
+    columns: table.columns,
+    rowsHtml: table.rows
+      .map(row => renderRow(table, row, row.isEmphasized ? 'bold' : ''))
+      .concat(table.totalRows.map(row => renderRow(table, row, 'total')))
+      .join('\n'),
     upi,
   });
 }

@@ -1,20 +1,19 @@
 import type { i18n as I18n } from 'i18next';
-import { formatBalance } from '../../accounting/money';
 import { formatPeriod, type Period } from '../../accounting/periods';
-import { buildFileName } from '../../documents/fileName';
 import type { ReportTable } from '../../documents/reportTable';
 import type { CompanyContext } from '../companyContext';
 import { getDocumentContext } from '../documents/documentContext';
 import { assertPdfRowCount } from '../documents/documentError';
 import {
   formatAmountLine,
+  formatBalanceLine,
   formatBold,
-  formatMessage,
   formatMessageList,
   type MessageParagraph,
 } from '../documents/messageText';
 import type { PreparedDocument } from '../documents/preparedDocument';
 import {
+  prepareDocument,
   prepareReportDocument,
   renderReportHtml,
 } from '../documents/reportDocument';
@@ -50,22 +49,20 @@ async function prepareVoucherList(
   { title, period, voucherCount, summary, getTable }: VoucherListDocument,
 ): Promise<PreparedDocument> {
   const context = await getDocumentContext(company);
-  const headings = [title, formatPeriod(period)];
-  return {
-    fileName: buildFileName(headings, 'pdf'),
-    message: formatMessage(context, [
-      headings,
+  return prepareDocument(context, {
+    headings: [title, formatPeriod(period)],
+    summary: [
       [
         context.i18n.t('books:voucherCount', { count: voucherCount }),
         ...summary,
       ],
-    ]),
+    ],
     isEmpty: voucherCount === 0,
     async renderHtml() {
       assertPdfRowCount(context.i18n, voucherCount);
       return renderReportHtml(context, await getTable());
     },
-  };
+  });
 }
 
 function describePosSubtotal(
@@ -145,14 +142,15 @@ export async function buildCashBankDocument(
     context,
     buildCashBankTable(context.i18n, { period }, book),
     [
-      formatMessageList(
-        context,
-        book.accounts,
-        account => `${account.name}: ${formatBalance(account.closingBalance)}`,
+      formatMessageList(context, book.accounts, account =>
+        formatBalanceLine(account.name, account.closingBalance),
       ),
       [
         formatBold(
-          `${context.i18n.t('columns.total')}: ${formatBalance(book.total.closingBalance)}`,
+          formatBalanceLine(
+            context.i18n.t('columns.total'),
+            book.total.closingBalance,
+          ),
         ),
       ],
     ],

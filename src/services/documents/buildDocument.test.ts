@@ -54,7 +54,7 @@ describe('with one sale and one receipt', () => {
     ['partyOutstanding', '*Total: ₹569.00 Dr*'],
     ['itemsBought', '• Bolt, 10 Nos: ₹1,000.00'],
     ['receipts', '• 1-May-26: ₹611.00\n\n*Total: ₹611.00*'],
-    ['balanceSheet', 'Total assets: ₹1,180.00\nTotal liabilities: ₹1,180.00'],
+    ['balanceSheet', 'Total Assets: ₹1,180.00\nTotal Liabilities: ₹1,180.00'],
     ['profitAndLoss', '*Net Profit: ₹1,000.00*'],
     ['trialBalance', 'Debit: ₹1,602.00\nCredit: ₹1,602.00'],
     ['stockSummary', '*Closing Stock: ₹0.00*'],

@@ -26,17 +26,36 @@ export async function renderReportHtml(
   ]);
 }
 
-/** The message is the report's headings followed by `summary`. */
+interface DocumentContent extends Pick<
+  PreparedDocument,
+  'isEmpty' | 'renderHtml'
+> {
+  headings: string[];
+  summary: MessageParagraph[];
+}
+
+/** The file name consists of `headings`, and the message of `headings` followed by `summary`. */
+export function prepareDocument(
+  context: DocumentContext,
+  { headings, summary, isEmpty, renderHtml }: DocumentContent,
+): PreparedDocument {
+  return {
+    fileName: buildFileName(headings, 'pdf'),
+    message: formatMessage(context, [headings, ...summary]),
+    isEmpty,
+    renderHtml,
+  };
+}
+
 export function prepareReportDocument(
   context: DocumentContext,
   table: ReportTable,
   summary: MessageParagraph[],
 ): PreparedDocument {
-  const headings = getReportHeadings(table);
-  return {
-    fileName: buildFileName(headings, 'pdf'),
-    message: formatMessage(context, [headings, ...summary]),
+  return prepareDocument(context, {
+    headings: getReportHeadings(table),
+    summary,
     isEmpty: table.rows.length === 0,
     renderHtml: () => renderReportHtml(context, table),
-  };
+  });
 }

@@ -79,6 +79,19 @@ function createGroupRow(
   return { name, itemCount, closingValue, depth };
 }
 
+/** Names each field, because spreading thousands of database rows is slow. */
+function createItemRow(item: ItemBalance, depth: number): StockSummaryRow {
+  return {
+    itemId: item.itemId,
+    name: item.name,
+    groupName: item.groupName,
+    unit: item.unit,
+    closingQuantity: item.closingQuantity,
+    closingValue: item.closingValue,
+    depth,
+  };
+}
+
 async function readTreeRows(
   reader: SqlReader,
   root: StockGroupNode,
@@ -96,10 +109,9 @@ async function readTreeRows(
       createGroupRow(subgroup, depth),
       ...(isExpanded || depth === 0 ? listRows(subgroup, depth + 1) : []),
     ]);
-    const itemRows = (itemsByGroup.get(node.name) ?? []).map(item => ({
-      ...item,
-      depth,
-    }));
+    const itemRows = (itemsByGroup.get(node.name) ?? []).map(item =>
+      createItemRow(item, depth),
+    );
     return groupRows.concat(itemRows);
   }
 
