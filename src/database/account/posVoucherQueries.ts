@@ -1,43 +1,50 @@
-import type { EpochDay } from '@lekhapal/workbook';
+import type { EpochDay, Paise } from '@lekhapal/workbook';
 import type { MatchableBill } from '../../accounting/pos/tallyMatch';
 import type { SqlReader } from '../../platform/sqlite';
 import type { PartyVoucherFilter } from '../books/partyVoucherQueries';
 import {
   buildRangeClauses,
-  getUnreadFilter,
+  narrowFilterToCursor,
   type ListedVoucher,
   MONTH_START,
   type MonthlyVoucherSums,
   type VoucherFilter,
   type VoucherRange,
 } from '../books/voucherListQueries';
-import { selectRows, sql, type SqlFragment } from '../sqlFragment';
+import {
+  joinConditions,
+  selectRows,
+  sql,
+  type SqlFragment,
+} from '../sqlFragment';
 import { type BillScope, buildBillSearchCondition } from './posBillQueries';
 
 /** `unlinked` selects the bills that are not in Tally. */
 export type BillSelection = 'all' | 'unlinked' | { billId: number };
 
 export interface LinkableBill extends MatchableBill {
-  tallyWorkbookId: string | null;
+  /** Null unless the bill is linked to a voucher of the requested workbook. */
+  voucherId: string | null;
+}
+
+export interface PartyBill {
+  billId: number;
+  date: EpochDay;
+  totalAmount: Paise;
   tallyVoucherId: string | null;
 }
 
 /** A bill that is in Tally is left out, because its voucher is listed instead. */
-function buildPendingCondition(
-  companyId: string,
-  { period, ledgerId }: VoucherFilter,
-): SqlFragment {
-  return sql`company_id = ${companyId} AND date BETWEEN ${period.from} AND ${period.to}
-    AND status <> 'draft' AND tally_voucher_id IS NULL
-    AND ${ledgerId === undefined ? sql`1` : sql`party_ledger_id = ${ledgerId}`}`;
-}
-
 function buildFilterCondition(
   scope: BillScope,
-  filter: VoucherFilter,
+  { period, ledgerId, searchText }: VoucherFilter,
 ): SqlFragment {
-  return sql`${buildPendingCondition(scope.companyId, filter)}
-    AND ${buildBillSearchCondition(scope, filter.searchText)}`;
+  return joinConditions([
+    sql`company_id = ${scope.companyId} AND date BETWEEN ${period.from} AND ${period.to}`,
+    sql`status <> 'draft' AND tally_voucher_id IS NULL`,
+    ledgerId !== undefined && sql`party_ledger_id = ${ledgerId}`,
+    buildBillSearchCondition(scope, searchText),
+  ]);
 }
 
 /** Passes each amount of a bill, which is 0 for a cancelled one, through `wrapAmount`. */
@@ -64,7 +71,7 @@ export function selectListedBills(
       number_order AS numberOrder, 'sales' AS voucherType, 'POS Sales' AS typeName, status = 'cancelled' AS cancelled,
       coalesce(customer_name, ${scope.walkInLabel}) AS particulars, ${buildAmountColumns(amount => amount)}
     FROM (SELECT *, 'lekhapal:pos:' || bill_id AS voucher_id FROM pos_bills)
-    WHERE ${buildFilterCondition(scope, getUnreadFilter(filter, range))} ${buildRangeClauses(range)}`,
+    WHERE ${buildFilterCondition(scope, narrowFilterToCursor(filter, range))} ${buildRangeClauses(range)}`,
   );
 }
 
@@ -87,19 +94,20 @@ export function selectMonthlyBillSums(
   );
 }
 
-/** The counterpart of `selectPartyVouchers`: the party's saved bills, oldest first. */
-export async function selectPartyBills(
+/** Returns the party's saved bills, oldest first, including those that are in Tally. */
+export function selectPartyBills(
   reader: SqlReader,
   companyId: string,
-  filter: PartyVoucherFilter,
-): Promise<{ billId: number; date: EpochDay }[]> {
-  const rows = await selectRows<{ billId: number; date: EpochDay }>(
+  { ledgerId, period }: Omit<PartyVoucherFilter, 'isLatestOnly'>,
+): Promise<PartyBill[]> {
+  return selectRows(
     reader,
-    sql`SELECT bill_id AS billId, date FROM pos_bills
-    WHERE ${buildPendingCondition(companyId, filter)} AND status = 'saved'
-    ORDER BY date DESC, number_order DESC LIMIT ${filter.isLatestOnly ? 1 : -1}`,
+    sql`SELECT bill_id AS billId, date, total_amount AS totalAmount, tally_voucher_id AS tallyVoucherId
+    FROM pos_bills
+    WHERE company_id = ${companyId} AND date BETWEEN ${period.from} AND ${period.to}
+      AND party_ledger_id = ${ledgerId} AND status = 'saved'
+    ORDER BY date, number_order`,
   );
-  return rows.reverse();
 }
 
 function buildSelectionCondition(selection: BillSelection): SqlFragment {
@@ -109,18 +117,20 @@ function buildSelectionCondition(selection: BillSelection): SqlFragment {
   return selection === 'unlinked' ? sql`tally_voucher_id IS NULL` : sql`1`;
 }
 
-/** Returns the selected bills other than drafts, by date. */
+/** Returns every numbered bill on the dates of the selected ones, by date, because a voucher can match any of them. */
 export function selectLinkableBills(
   reader: SqlReader,
-  companyId: string,
+  { companyId, workbookId }: { companyId: string; workbookId: string },
   selection: BillSelection,
 ): Promise<LinkableBill[]> {
+  const isNumbered = sql`company_id = ${companyId} AND status <> 'draft'`;
   return selectRows(
     reader,
     sql`SELECT bill_id AS billId, number, date, total_amount AS totalAmount,
-      tally_workbook_id AS tallyWorkbookId, tally_voucher_id AS tallyVoucherId
+      CASE WHEN tally_workbook_id = ${workbookId} THEN tally_voucher_id END AS voucherId
     FROM pos_bills
-    WHERE company_id = ${companyId} AND status <> 'draft' AND ${buildSelectionCondition(selection)}
+    WHERE ${isNumbered}
+      AND date IN (SELECT date FROM pos_bills WHERE ${isNumbered} AND ${buildSelectionCondition(selection)})
     ORDER BY date`,
   );
 }

@@ -1,5 +1,6 @@
 import {
   type EpochDay,
+  type Paise,
   PAISE_PER_RUPEE,
   QUANTITY_SCALE,
 } from '@lekhapal/workbook';
@@ -10,9 +11,16 @@ import type {
 } from '../../accounting/pos/tallyMatch';
 import type { SqlReader } from '../../platform/sqlite';
 import { splitIntoChunks } from '../insertRows';
-import { joinValues, selectRows, sql, type SqlFragment } from '../sqlFragment';
+import {
+  joinValues,
+  selectFirstRow,
+  selectRows,
+  sql,
+  type SqlFragment,
+} from '../sqlFragment';
+import { IS_PARTY } from './partyQueries';
 
-export interface SaleRate {
+interface SaleRate {
   date: EpochDay;
   /** In rupees, without tax. */
   rate: number;
@@ -34,12 +42,12 @@ async function selectInChunks<Value, Row>(
 }
 
 /** Returns the item's latest sale up to `maxDate` that was not free, or null. */
-export async function selectLastSaleRate(
+export function selectLastSaleRate(
   reader: SqlReader,
   itemId: string,
   maxDate: EpochDay,
 ): Promise<SaleRate | null> {
-  const [sale] = await selectRows<SaleRate>(
+  return selectFirstRow(
     reader,
     sql`SELECT line.date, coalesce(line.rate, 1.0 * line.amount / ${PAISE_PER_RUPEE} * ${QUANTITY_SCALE} / line.quantity) AS rate
     FROM inventory_lines AS line CROSS JOIN vouchers AS voucher USING (voucher_key)
@@ -47,7 +55,6 @@ export async function selectLastSaleRate(
       AND line.date <= ${maxDate} AND line.amount > 0 AND line.quantity > 0 AND voucher.type = 'sales'
     ORDER BY line.date DESC, voucher.number_order DESC, line.line_index DESC LIMIT 1`,
   );
-  return sale ?? null;
 }
 
 /** Returns the largest serial number that follows `prefix` in a sales voucher's number or reference, or 0. */
@@ -95,4 +102,24 @@ export async function selectExistingVoucherIds(
       sql`SELECT voucher_id AS voucherId FROM vouchers WHERE voucher_id IN (${joinValues(chunk)})`,
   );
   return new Set(rows.map(row => row.voucherId));
+}
+
+/** Returns the total of each of `voucherIds` that is not cancelled and debits no party. */
+export async function selectCashSaleTotals(
+  reader: SqlReader,
+  voucherIds: string[],
+): Promise<Map<string, Paise>> {
+  const rows = await selectInChunks<
+    string,
+    { voucherId: string; totalAmount: Paise }
+  >(
+    reader,
+    voucherIds,
+    chunk => sql`SELECT voucher_id AS voucherId, total_amount AS totalAmount FROM vouchers
+      WHERE voucher_id IN (${joinValues(chunk)}) AND NOT cancelled AND NOT EXISTS (
+        SELECT 1 FROM entries CROSS JOIN ledgers USING (ledger_key)
+        WHERE entries.voucher_key = vouchers.voucher_key AND amount > 0 AND ${IS_PARTY}
+      )`,
+  );
+  return new Map(rows.map(row => [row.voucherId, row.totalAmount]));
 }

@@ -5,7 +5,13 @@ import {
 } from '@lekhapal/workbook';
 import type { GstAmounts } from '../../accounting/gst';
 import type { SqlReader } from '../../platform/sqlite';
-import { joinValues, selectRows, sql, type SqlFragment } from '../sqlFragment';
+import {
+  joinConditions,
+  joinValues,
+  selectRows,
+  sql,
+  type SqlFragment,
+} from '../sqlFragment';
 import type {
   VoucherRow,
   VoucherRowFilter,
@@ -66,13 +72,15 @@ function buildFilterCondition(
           WHERE ledger_key = (SELECT ledger_key FROM ledgers WHERE ledger_id = ${ledgerId}) AND ${isInPeriod}
         )`;
   const type = ledgerId === undefined ? sql`type` : sql`+type`;
-  return sql`${isInScope}
-    AND ${voucherTypes ? sql`${type} IN (${joinValues(voucherTypes)})` : sql`1`}
-    AND ${buildVoucherSearchCondition(searchText, sql`voucher.total_amount`)}`;
+  return joinConditions([
+    isInScope,
+    voucherTypes !== undefined && sql`${type} IN (${joinValues(voucherTypes)})`,
+    buildVoucherSearchCondition(searchText, sql`voucher.total_amount`),
+  ]);
 }
 
 /** Narrows the period to the days from the cursor on, so that a late page costs as much as the first. */
-export function getUnreadFilter(
+export function narrowFilterToCursor(
   filter: VoucherFilter,
   { order, after }: VoucherRange,
 ): VoucherFilter {
@@ -112,7 +120,7 @@ export function selectListedVouchers(
   range: VoucherRange,
 ): Promise<ListedVoucher[]> {
   const matchesFilter = buildFilterCondition(
-    getUnreadFilter(filter, range),
+    narrowFilterToCursor(filter, range),
     filter.voucherType && [filter.voucherType],
   );
   return selectRows(

@@ -86,6 +86,16 @@ it('lists only the voucher of a bill that is in Tally', async () => {
   ]);
 });
 
+it("lists a party's bill that Tally has as a cash sale", async () => {
+  const company = await openDocumentCompany([]);
+  await saveTestBill(company, { party: SHARMA });
+  await syncVouchers(company, [ENTERED_BILL]);
+
+  expect(await getInvoiceNumbers(company, await getRequest(company))).toEqual([
+    'POS-1',
+  ]);
+});
+
 it.each([
   ['cancelled', (company, bill) => cancelBill(company, bill.billId)],
   ['deleted', (company, bill) => deleteBill(company, bill.billId)],

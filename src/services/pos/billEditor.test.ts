@@ -56,6 +56,22 @@ it('ignores an autosave that follows the save', async () => {
   expect(await listBills()).toMatchObject([{ details: buildDetails() }]);
 });
 
+it.each([
+  ['overwrite', { walkInName: 'Ravi' }],
+  ['delete', { lines: [] }],
+])(
+  'does not %s a bill that another form of its draft has saved',
+  async (_name, changes) => {
+    await editor.saveDraft(buildDetails());
+    const [draft] = await listBills();
+    await createBillEditor(company, draft).saveBill(buildDetails());
+
+    await editor.saveDraft(buildDetails(changes));
+
+    expect(await listBills()).toMatchObject([{ details: buildDetails() }]);
+  },
+);
+
 it('deletes a draft that has become blank', async () => {
   await editor.saveDraft(buildDetails());
 

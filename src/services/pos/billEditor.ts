@@ -4,9 +4,13 @@ import {
   type BillDetails,
   isBlankBill,
 } from '../../accounting/pos/billDetails';
-import type { PosBill } from '../../database/account/posBillQueries';
+import {
+  type PosBill,
+  selectBill,
+} from '../../database/account/posBillQueries';
 import {
   type BillContent,
+  deleteBillRow,
   insertDraft,
   markBillSaved,
   updateBillContent,
@@ -21,7 +25,7 @@ import {
 } from './billNumbers';
 import { createBillSchema } from './billSchema';
 import { getPosCompany, getSeller } from './posCompany';
-import { deleteBill, requireWritableBill } from './storedBills';
+import { requireWritableBill } from './storedBills';
 import { linkBillsToTally } from './tallyLinks';
 
 /** Writes the one bill of an open form. Its calls run in order, so overlapping ones never make a second bill. */
@@ -50,24 +54,30 @@ async function createBillContent(
   };
 }
 
-/** Returns the id of the draft, or null if there is none now. */
+/** Returns the id of the bill, or null if it is not stored now. */
 async function writeDraft(
   company: CompanyContext,
   billId: number | null,
   details: BillDetails,
 ): Promise<number | null> {
-  if (isBlankBill(details)) {
-    if (billId !== null) {
-      await deleteBill(company, billId);
-    }
-    return null;
-  }
+  const { account, companyId } = company;
   const content = await createBillContent(company, details);
-  return company.account.database.write(async writer => {
-    if (billId === null) {
-      return insertDraft(writer, company.companyId, content);
+  return account.database.write(async writer => {
+    const bill =
+      billId === null ? null : await selectBill(writer, companyId, billId);
+    if (bill === null) {
+      return isBlankBill(details)
+        ? null
+        : insertDraft(writer, companyId, content);
     }
-    await updateBillContent(writer, billId, content);
+    if (bill.status !== 'draft') {
+      return billId;
+    }
+    if (isBlankBill(details)) {
+      await deleteBillRow(writer, bill.billId);
+      return null;
+    }
+    await updateBillContent(writer, bill.billId, content);
     return billId;
   });
 }

@@ -88,6 +88,33 @@ it('unlinks a bill whose voucher an automatic sync deletes', async () => {
   expect(await getStatus()).toBe('saved');
 });
 
+describe('two bills with the same date and total, and one voucher', () => {
+  function syncAutomatically(changes) {
+    return syncExport(
+      company,
+      buildDocumentBooks([{ ...ENTERED_BILL, ...changes }]),
+    );
+  }
+
+  beforeEach(() => saveTestBill(company));
+
+  it("counts both after the voucher's reference is corrected to the other bill", async () => {
+    await syncAutomatically({ reference: 'POS-1' });
+
+    await syncAutomatically({ reference: 'POS-2' });
+
+    expect(await getSalesTotal()).toBe(236_00);
+  });
+
+  it('counts both after a second sync of a voucher that has both numbers', async () => {
+    await syncAutomatically({ number: 'POS-1', reference: 'POS-2' });
+
+    await syncAutomatically({ number: 'POS-1', reference: 'POS-2' });
+
+    expect(await getSalesTotal()).toBe(236_00);
+  });
+});
+
 it("keeps the link when the next year's workbook is imported", async () => {
   await syncVouchers(company, [ENTERED_BILL]);
 

@@ -12,61 +12,55 @@ import {
 import type { SqlReader } from '../../platform/sqlite';
 import type { CompanyContext } from '../companyContext';
 
-interface LinkChange {
-  billId: number;
-  /** Undefined if the bill's voucher has been deleted. */
-  voucherId: string | undefined;
-}
-
-async function findLinkChanges(
+/** Returns the bills whose link changes, each with its new `voucherId`. */
+async function findRelinkedBills(
   reader: SqlReader,
-  workbookId: string,
   bills: LinkableBill[],
-): Promise<LinkChange[]> {
-  const isLinkedHere = (bill: LinkableBill): boolean =>
-    bill.tallyWorkbookId === workbookId;
-  const linkedVoucherIds = await selectExistingVoucherIds(
+): Promise<LinkableBill[]> {
+  const matches = matchBillsToVouchers(
+    bills,
+    await selectVouchersWithBillNumbers(reader, bills),
+  );
+  const matchedVoucherIds = new Set(matches.values());
+  const retainedVoucherIds = await selectExistingVoucherIds(
     reader,
-    bills.filter(isLinkedHere).flatMap(bill => bill.tallyVoucherId ?? []),
+    bills
+      .flatMap(bill => bill.voucherId ?? [])
+      .filter(voucherId => !matchedVoucherIds.has(voucherId)),
   );
-  const candidates = bills.filter(
-    bill =>
-      !(isLinkedHere(bill) && linkedVoucherIds.has(bill.tallyVoucherId ?? '')),
-  );
-  const vouchers = await selectVouchersWithBillNumbers(reader, candidates);
-  const voucherIdsByBillId = matchBillsToVouchers(candidates, vouchers);
-  return candidates
-    .filter(bill => voucherIdsByBillId.has(bill.billId) || isLinkedHere(bill))
-    .map(({ billId }) => ({
-      billId,
-      voucherId: voucherIdsByBillId.get(billId),
-    }));
+  return bills.flatMap(bill => {
+    const isRetained =
+      bill.voucherId !== null && retainedVoucherIds.has(bill.voucherId);
+    const voucherId =
+      matches.get(bill.billId) ?? (isRetained ? bill.voucherId : null);
+    return voucherId === bill.voucherId ? [] : [{ ...bill, voucherId }];
+  });
 }
 
 /**
- * Links the selected bills of the firm to their vouchers in this workbook. A link
- * lasts as long as its voucher exists, so a sale that is later corrected or cancelled in Tally is
- * not counted again as a POS bill.
+ * Links the selected bills of the firm to their vouchers in this workbook. A link lasts until its
+ * voucher is deleted or matches another bill, so a sale that is later corrected or cancelled in
+ * Tally is not counted again as a POS bill.
  */
 export async function linkBillsToTally(
   { account, books, companyId, workbookId }: CompanyContext,
   selection: BillSelection,
 ): Promise<void> {
   const bills = await account.database.read(reader =>
-    selectLinkableBills(reader, companyId, selection),
+    selectLinkableBills(reader, { companyId, workbookId }, selection),
   );
-  const changes = await books.read(reader =>
-    findLinkChanges(reader, workbookId, bills),
+  const relinkedBills = await books.read(reader =>
+    findRelinkedBills(reader, bills),
   );
-  if (changes.length === 0) {
+  if (relinkedBills.length === 0) {
     return;
   }
   await account.database.write(async writer => {
-    for (const { billId, voucherId } of changes) {
+    for (const { billId, voucherId } of relinkedBills) {
       await updateTallyLink(
         writer,
         billId,
-        voucherId === undefined ? null : { workbookId, voucherId },
+        voucherId === null ? null : { workbookId, voucherId },
       );
     }
   });
