@@ -8,8 +8,8 @@ import { createMessageTask } from '../../../src/services/bot/messageTask';
 import type { CompanyContext } from '../../../src/services/companyContext';
 import { createMobileNumberSchema } from '../../../src/services/contacts/mobileNumberSchema';
 import { signIn } from '../../../src/services/session/signIn';
+import { buildQueuedDocument } from '../../../src/services/shareQueue/queuedDocument';
 import {
-  buildShareDocument,
   listQueuedShares,
   type QueuedShare,
 } from '../../../src/services/shareQueue/shareQueue';
@@ -47,7 +47,7 @@ async function writeSharePdf(
   share: QueuedShare,
   outputPath: string,
 ): Promise<void> {
-  const document = await buildShareDocument(account, share);
+  const document = await buildQueuedDocument(account, share);
   if (!document) {
     throw new Error(`The queued PDF "${share.fileName}" was withheld`);
   }

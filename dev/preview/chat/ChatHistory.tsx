@@ -1,9 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import type { AccountContext } from '../../../src/services/accountContext';
-import {
-  buildShareDocument,
-  type QueuedShare,
-} from '../../../src/services/shareQueue/shareQueue';
+import { buildQueuedDocument } from '../../../src/services/shareQueue/queuedDocument';
+import { type QueuedShare } from '../../../src/services/shareQueue/shareQueue';
 import type { ChatLine } from './simulatedChat';
 
 interface ChatHistoryProps {
@@ -30,7 +28,7 @@ function QueuedPdf({
 
   async function downloadPdf(): Promise<void> {
     const { pdfRenderer, shareSheet } = account.runtime.dependencies;
-    const document = await buildShareDocument(account, share);
+    const document = await buildQueuedDocument(account, share);
     if (!document) {
       throw new Error('Withheld');
     }

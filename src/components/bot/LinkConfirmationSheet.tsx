@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { showSuccessToast } from '../../hooks/toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
+import { useAccountQuery } from '../../hooks/useQueries';
 import type { BotLogEntry } from '../../services/bot/botLog';
-import { linkSender, type LinkTarget } from '../../services/bot/senderLink';
+import {
+  linkSender,
+  listOtherAllowedParties,
+  type LinkTarget,
+} from '../../services/bot/senderLink';
 import {
   formatMobileNumber,
   formatMobileNumbers,
@@ -38,6 +43,10 @@ export function LinkConfirmationSheet({
     target.kind === 'party' ? target.party.mobileNumbers : ownerNumbers;
   const [mobileNumber, setMobileNumber] = useState(
     entry.mobileNumber ?? targetNumbers[0] ?? '',
+  );
+  const { data: otherPartyNames = [] } = useAccountQuery(
+    ['otherAllowedParties', name, mobileNumber],
+    () => listOtherAllowedParties(account, target, mobileNumber),
   );
   const link = useAction(async () => {
     await linkSender(account, entry, target, mobileNumber);
@@ -81,6 +90,11 @@ export function LinkConfirmationSheet({
       )}
       {target.kind === 'party' && ownerNumbers.includes(mobileNumber) && (
         <AppText color="danger">{t('link.alsoOwner')}</AppText>
+      )}
+      {otherPartyNames.length > 0 && (
+        <AppText color="danger">
+          {t('link.alsoParties', { names: otherPartyNames.join(', ') })}
+        </AppText>
       )}
       <Banner
         tone="warning"

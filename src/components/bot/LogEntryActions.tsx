@@ -9,7 +9,7 @@ import { showSuccessToast } from '../../hooks/toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import type { BotLogEntry } from '../../services/bot/botLog';
-import { isLinkableChat, unlinkChat } from '../../services/bot/senderIdentity';
+import { isLinkableChat, unlinkChat } from '../../services/bot/senderLink';
 import { formatMobileNumber } from '../../services/contacts/mobileNumberFormat';
 import { requeueShare } from '../../services/shareQueue/shareQueue';
 import { spacing } from '../../theme';

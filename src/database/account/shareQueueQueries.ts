@@ -2,7 +2,7 @@ import type { SqlReader, SqlWriter } from '../../platform/sqlite';
 import { selectRows, sql } from '../sqlFragment';
 import { BOT_LOG_COLUMNS, type BotLogRow } from './botLogQueries';
 
-/** A PDF is `withheld` if its recipient had lost access to it by the time it was to be opened. */
+/** A PDF is `withheld` if, on opening, its recipient has lost access or its bill is no longer the party's. */
 export type ShareState =
   'queued' | 'opened' | 'sendPressed' | 'dismissed' | 'withheld';
 

@@ -12,7 +12,8 @@ import { renderScreen } from '../../../test/renderApp';
 import { endTrial } from '../../../test/signInTestUser';
 import { DEMO_ACCOUNT_ID } from '../../services/accountContext';
 import { updateBotConfig } from '../../services/bot/botConfig';
-import { linkChat } from '../../services/bot/senderIdentity';
+import { setLedgerPermission } from '../../services/bot/ledgerPermissions';
+import { linkChat } from '../../services/bot/senderLink';
 
 const HIDDEN_SENDER = { chatId: OPAQUE_CHAT_ID };
 
@@ -193,6 +194,17 @@ describe('Activity log', () => {
     await chooseParty('Sharma');
 
     expect(screen.getByText(/also an owner number/)).toBeOnTheScreen();
+  });
+
+  it("warns if the party's number also gets another party's ledger", async () => {
+    const { companyId } = bot.company;
+    const sender = { companyId, mobileNumber: NUMBERS.salesman };
+    await setLedgerPermission(bot.account, sender, 'Mehta', true);
+    await openLogAfterRequest(HIDDEN_SENDER);
+
+    await chooseParty('Kapoor');
+
+    expect(await screen.findByText(/bills of Mehta too/)).toBeOnTheScreen();
   });
 
   it('links a chat to an owner number', async () => {

@@ -14,8 +14,8 @@ import { useAccountQuery } from '../../hooks/useQueries';
 import { getSenderLabel } from '../../services/bot/botLog';
 import { sendShare } from '../../services/shareQueue/deliverShares';
 import type { ShareOutcome } from '../../services/shareQueue/openShare';
+import { buildQueuedDocument } from '../../services/shareQueue/queuedDocument';
 import {
-  buildShareDocument,
   listQueuedShares,
   type QueuedShare,
 } from '../../services/shareQueue/shareQueue';
@@ -31,7 +31,7 @@ export function ShareQueueScreen(): ReactElement {
   async function handleSend(share: QueuedShare): Promise<ShareOutcome> {
     const outcome = await sendShare(account, share);
     if (outcome === 'demo') {
-      const document = await buildShareDocument(account, share);
+      const document = await buildQueuedDocument(account, share);
       setDemoShare({ ...share, message: document?.message });
     }
     return outcome;

@@ -73,7 +73,7 @@ it.each([
 });
 
 it.each([
-  ['balance sheet', 'Total assets: ₹2,580.00'],
+  ['balance sheet', 'Total Assets: ₹2,580.00'],
   ['profit and loss', 'Net Profit: ₹700.00'],
   ['trial balance', 'Debit: ₹2,580.00'],
   ['receivables', '*Total: ₹1,950.00 Dr*'],
@@ -201,6 +201,18 @@ describe('a firm with a workbook for each year', () => {
     const bot = await setUpSplitFirm({
       Sharma: { group: 'Sundry Debtors', name: 'Another Party' },
     });
+
+    expect(
+      await bot.requestReply(NUMBERS.sharma, 'statement last year'),
+    ).toContain('The books for 1-Apr-25 – 31-Mar-26 are not available');
+  });
+
+  it('gives no figures for last year from the books of the year before', async () => {
+    const bot = await setUpBot();
+    const earlierYear = buildBotBooks({
+      vouchers: [createSale('2024-06-01', 40)],
+    });
+    await importTestCompany(bot.account, earlierYear, 'earlier-year');
 
     expect(
       await bot.requestReply(NUMBERS.sharma, 'statement last year'),

@@ -1,6 +1,9 @@
 import { formatDate, getLocalDate } from '../../accounting/dates';
 import { formatPeriod, type Period } from '../../accounting/periods';
+import type { DownloadedWorkbook } from '../../database/account/workbookQueries';
+import { selectLatestVoucherDate } from '../../database/books/companyQueries';
 import type { AccountContext } from '../accountContext';
+import type { Firm } from '../companies/firms';
 import { type CompanyContext, getCompanyContext } from '../companyContext';
 import { buildDocument } from '../documents/buildDocument';
 import type { DocumentRequest } from '../documents/documentRequest';
@@ -21,7 +24,7 @@ import {
   type PartyKeyword,
 } from './keywords';
 
-export interface Attachment {
+interface Attachment {
   workbookId: string;
   request: DocumentRequest;
   fileName: string;
@@ -65,7 +68,27 @@ async function getGrantedRequest(
   throw new Error(`The grant does not cover the keyword "${keyword}"`);
 }
 
-/** Reads the newest books that reach the keyword's period, which after a split can be last year's. */
+/**
+ * Returns the newest workbook that starts by the end of `period`. An earlier year's must also have
+ * a voucher in `period`: without one, it precedes a workbook that is not downloaded.
+ */
+async function findPeriodWorkbook(
+  account: AccountContext,
+  { workbooks }: Firm,
+  period: Period,
+): Promise<DownloadedWorkbook | undefined> {
+  const workbook = workbooks.find(({ booksFrom }) => booksFrom <= period.to);
+  if (!workbook || workbook === workbooks[0]) {
+    return workbook;
+  }
+  const latestDate = await getCompanyContext(account, workbook).books.read(
+    reader => selectLatestVoucherDate(reader, period.to),
+  );
+  return latestDate !== null && latestDate >= period.from
+    ? workbook
+    : undefined;
+}
+
 export async function composeAnswer(
   account: AccountContext,
   config: BotConfig,
@@ -83,7 +106,7 @@ export async function composeAnswer(
     );
   }
   const period = await getKeywordPeriod(newestCompany, keyword);
-  const workbook = workbooks.find(({ booksFrom }) => booksFrom <= period.to);
+  const workbook = await findPeriodWorkbook(account, grant.firm, period);
   const company =
     workbook && (await openGrantedBooks(account, grant, workbook));
   if (!company) {

@@ -6,7 +6,7 @@ import {
   setUpBot,
 } from '../../../test/bot/setUpBot';
 import { setMobileOverride } from '../contacts/ledgerContact';
-import { linkChat, unlinkChat } from './senderIdentity';
+import { linkChat, unlinkChat } from './senderLink';
 
 const SHARMA_BALANCE = 'Closing Balance: ₹1,200.00 Dr';
 

@@ -67,6 +67,18 @@ it("withholds a company report from a number that is no longer an owner's", asyn
   expect(bot.messaging.openedChats).toEqual([]);
 });
 
+it('withholds a bill that a sync has moved to another party', async () => {
+  await bot.requestReply(NUMBERS.sharma, 'bill');
+  await importTestCompany(
+    bot.account,
+    buildBotBooks({ vouchers: [createSale('2026-09-05', 500, 'Joshi')] }),
+  );
+
+  await sendQueuedShares(bot.account);
+
+  expect(await getShareStates()).toEqual(['withheld']);
+});
+
 describe('a queued statement', () => {
   let share;
 
@@ -240,17 +252,24 @@ describe('with Auto-send on', () => {
     expect(await getShareStates()).toEqual(['sendPressed', 'sendPressed']);
   });
 
-  it('skips a bill that a sync has moved to another party', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
+  it('sends the waiting PDFs that follow a withheld one', async () => {
     bot.autoSend.isUnlocked = false;
-    await bot.requestReply(NUMBERS.sharma, 'bill');
-    await importTestCompany(
-      bot.account,
-      buildBotBooks({ vouchers: [createSale('2026-09-05', 500, 'Joshi')] }),
-    );
+    await requestTwoPdfs();
+    await updateBotConfig(bot.account, { disabledKeywords: ['bill'] });
     bot.autoSend.isUnlocked = true;
 
-    await bot.requestReply(NUMBERS.sharma, 'statement');
+    await sendQueuedShares(bot.account);
+
+    expect(await getShareStates()).toEqual(['withheld', 'sendPressed']);
+  });
+
+  it('sends the PDF that follows one whose rendering fails', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    jest
+      .spyOn(bot.pdfRenderer, 'renderPdf')
+      .mockRejectedValueOnce(new Error('Timeout'));
+
+    await requestTwoPdfs();
 
     expect(await getShareStates()).toEqual(['queued', 'sendPressed']);
   });

@@ -78,7 +78,7 @@ export function sendShare(
   return runDelivery(account, () => openShare(account, share));
 }
 
-/** Opens the oldest PDF and returns its outcome. If Auto-send presses Send, the others follow. */
+/** Opens the oldest PDF and returns its outcome. With Auto-send on, the others follow once it is sent or withheld. */
 export function sendQueuedShares(
   account: AccountContext,
 ): Promise<ShareOutcome> {
@@ -87,7 +87,7 @@ export function sendQueuedShares(
     const outcome = oldestShare
       ? await openShare(account, oldestShare)
       : 'skipped';
-    if (outcome === 'sendPressed') {
+    if (outcome === 'sendPressed' || outcome === 'withheld') {
       await autoSendQueuedShares(account);
     }
     return outcome;

@@ -3,9 +3,8 @@ import type { CachedFile } from '../../platform/documentOutput';
 import type { AccountContext } from '../accountContext';
 import { getAutoSendTitles } from '../autoSend/chatTitles';
 import { beginSharing } from '../sharing/beginSharing';
+import { authorizeShare, buildQueuedDocument } from './queuedDocument';
 import {
-  authorizeShare,
-  buildShareDocument,
   isSessionOpen,
   isShareQueued,
   type QueuedShare,
@@ -13,7 +12,7 @@ import {
 } from './shareQueue';
 
 /**
- * - `withheld`: the recipient has lost access, and the PDF has left the queue.
+ * - `withheld`: the recipient has lost access or the bill is gone, and the PDF has left the queue.
  * - `skipped`: the PDF is no longer queued, or its account has signed out.
  * - `demo`: nobody was contacted, and the caller shows what would be sent.
  */
@@ -81,7 +80,7 @@ export async function openShare(
   if (!(await isSharePending(account, share))) {
     return 'skipped';
   }
-  const document = await buildShareDocument(account, share);
+  const document = await buildQueuedDocument(account, share);
   if (!document) {
     return withholdShare(account, share);
   }

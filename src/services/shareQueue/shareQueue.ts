@@ -7,12 +7,7 @@ import {
 } from '../../database/account/shareQueueQueries';
 import type { BotLogRow } from '../../database/account/botLogQueries';
 import type { AccountContext } from '../accountContext';
-import { authorizeRequest, openGrantedBooks } from '../bot/authorization';
-import { getBotConfig } from '../bot/botConfig';
 import type { Keyword } from '../bot/keywords';
-import type { CompanyContext } from '../companyContext';
-import { buildDocument } from '../documents/buildDocument';
-import type { PreparedDocument } from '../documents/preparedDocument';
 import { getSession, getSessionAccountId } from '../session/storedSession';
 
 /** A PDF that a reply has promised. `ledgerId` is null for a company report. */
@@ -62,37 +57,6 @@ export function setShareState(
       await updateShareState(writer, entryId, state, timestamp);
     }
   });
-}
-
-/** Returns the books of `share`, or null if the same request would now be denied. */
-export async function authorizeShare(
-  account: AccountContext,
-  share: QueuedShare,
-): Promise<CompanyContext | null> {
-  const { grants } = await authorizeRequest(
-    account,
-    await getBotConfig(account),
-    share.mobileNumber,
-    share.keyword,
-  );
-  const grant = grants.find(
-    ({ firm, party }) =>
-      firm.companyId === share.companyId &&
-      (party?.ledgerId ?? null) === share.ledgerId,
-  );
-  const workbook = grant?.firm.workbooks.find(
-    ({ workbookId }) => workbookId === share.workbookId,
-  );
-  return grant && workbook ? openGrantedBooks(account, grant, workbook) : null;
-}
-
-/** Builds the document from the current books. Returns null if the recipient has lost access. */
-export async function buildShareDocument(
-  account: AccountContext,
-  share: QueuedShare,
-): Promise<PreparedDocument | null> {
-  const company = await authorizeShare(account, share);
-  return company && buildDocument(company, JSON.parse(share.requestJson));
 }
 
 /** The notification names no party, because a locked screen can show it. */
