@@ -10,6 +10,10 @@ export interface GstAmounts {
   cessAmount: Paise;
 }
 
+export interface TaxedAmounts extends GstAmounts {
+  totalAmount: Paise;
+}
+
 /** Tally can round each tax to the rupee. */
 export const MAX_ROUNDING_DIFFERENCE = PAISE_PER_RUPEE;
 

@@ -16,6 +16,9 @@ export const NUMBERS = {
 
 export const OPAQUE_CHAT_ID = '204817263540192@lid';
 
+/** A line of Sharma's statement in the default books. */
+export const SHARMA_BALANCE = 'Closing Balance: ₹1,200.00 Dr';
+
 const LEDGERS = {
   Sharma: {
     group: 'Sundry Debtors',

@@ -1,17 +1,19 @@
 import type { Company, Paise } from '@lekhapal/workbook';
 import Big from 'big.js';
-import { getTaxAmount, type GstAmounts, roundToPaise, sumTaxes } from '../gst';
+import {
+  getTaxAmount,
+  type GstAmounts,
+  roundToPaise,
+  sumTaxes,
+  type TaxedAmounts,
+} from '../gst';
 import { findGstState } from '../gstStates';
 import { PAISE_PER_RUPEE, sumBy } from '../money';
 import type { BillDetails, BillLine, BillParty } from './billDetails';
 import { type LineNumbers, parseLineNumbers } from './lineNumbers';
 
 /** `intrastate` charges CGST and SGST, and `interstate` charges IGST. */
-export type TaxMode = 'none' | 'intrastate' | 'interstate';
-
-export interface TaxedAmounts extends GstAmounts {
-  totalAmount: Paise;
-}
+type TaxMode = 'none' | 'intrastate' | 'interstate';
 
 export interface BillAmounts {
   /** In the order of the bill's lines. */

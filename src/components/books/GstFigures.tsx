@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { GstAmounts } from '../../accounting/gst';
 import { formatAmount } from '../../accounting/money';
 import { GST_AMOUNT_NAMES } from '../../services/books/bookTables';
-import { CaptionFigures } from './CaptionFigures';
+import { CaptionFigures } from '../common/CaptionFigures';
 
 /** The taxable value and each tax that is not zero. */
 export function GstFigures({ amounts }: { amounts: GstAmounts }): ReactElement {

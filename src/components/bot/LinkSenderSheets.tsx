@@ -15,8 +15,8 @@ import { Banner } from '../common/Banner';
 import { BottomSheet } from '../common/BottomSheet';
 import { MenuLink } from '../common/MenuLink';
 import { QueryView } from '../common/QueryView';
+import { PartyPickerSheet } from '../contacts/PartyPickerSheet';
 import { LinkConfirmationSheet } from './LinkConfirmationSheet';
-import { PartyPickerSheet } from './PartyPickerSheet';
 import { SheetRows } from './SheetRows';
 
 interface LinkSenderSheetsProps {

@@ -5,6 +5,7 @@ import type { BotLogEntry } from '../../services/bot/botLog';
 import { getKeywordName } from '../../services/bot/keywords';
 import { formatMobileNumber } from '../../services/contacts/mobileNumberFormat';
 import { AppText } from '../common/AppText';
+import { formatCaption } from '../common/formatCaption';
 
 type RequestCaptionProps = Pick<
   BotLogEntry,
@@ -27,7 +28,7 @@ export function RequestCaption({
   ];
   return (
     <AppText variant="caption" color="secondaryText">
-      {parts.filter(Boolean).join(' · ')}
+      {formatCaption(parts)}
     </AppText>
   );
 }

@@ -9,12 +9,12 @@ import {
   isMatchedByName,
 } from '../../services/bubble/chatParty';
 import type { LedgerContact } from '../../services/contacts/ledgerContact';
-import { PartyPickerSheet } from '../bot/PartyPickerSheet';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { ChipRow } from '../common/ChipRow';
 import { OptionChip } from '../common/OptionChip';
+import { PartyPickerSheet } from '../contacts/PartyPickerSheet';
 import { PartyActions } from './PartyActions';
 
 interface BubbleSheetProps {

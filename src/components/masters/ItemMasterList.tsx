@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { getItemPage } from '../../services/masters/itemMasters';
 import { EmptyState } from '../common/EmptyState';
+import { formatCaption } from '../common/formatCaption';
 import { NoMatches } from '../common/NoMatches';
 import { QueryView } from '../common/QueryView';
 import { ReportList } from '../common/ReportList';
@@ -23,7 +24,7 @@ function ItemRow({ item }: { item: ItemMaster }): ReactElement {
   return (
     <ReportRow
       title={name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={formatCaption(details)}
       onPress={() => navigation.push('ItemMaster', { itemId })}
     />
   );

@@ -12,6 +12,7 @@ import {
   type LedgerMaster,
 } from '../../services/masters/ledgerMasters';
 import { EmptyState } from '../common/EmptyState';
+import { formatCaption } from '../common/formatCaption';
 import { IconButton } from '../common/IconButton';
 import { NoMatches } from '../common/NoMatches';
 import { QueryView } from '../common/QueryView';
@@ -37,7 +38,7 @@ function LedgerRow({ ledger, onAddNumber }: LedgerRowProps): ReactElement {
       <View style={styles.link}>
         <ReportRow
           title={name}
-          subtitle={[groupName, numbersText].filter(Boolean).join(' · ')}
+          subtitle={formatCaption([groupName, numbersText])}
           onPress={() => navigation.push('LedgerMaster', { ledgerId })}
         />
       </View>

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { BillableItem } from '../../services/pos/billForm';
+import type { BillableItem } from '../../services/pos/billLines';
 import { MAX_LINE_COUNT } from '../../services/pos/billSchema';
 import { Button } from '../common/Button';
 import { ItemSheet } from './ItemSheet';

@@ -12,7 +12,7 @@ import { spacing, type Tone } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
-import { joinNotes } from './joinNotes';
+import { formatCaption } from '../common/formatCaption';
 
 const STATUS_TONES: Record<BillStatus, Tone> = {
   draft: 'warning',
@@ -41,7 +41,7 @@ export function BillCard({ bill }: { bill: PosBill }): ReactElement {
       </View>
       <View style={styles.row}>
         <AppText variant="caption" color="secondaryText" style={styles.text}>
-          {joinNotes([
+          {formatCaption([
             bill.number || t('itemCount', { count: details.lines.length }),
             formatDate(bill.date),
             t(`paymentModes.${details.paymentMode}`),

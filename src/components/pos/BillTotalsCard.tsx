@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { formatRupees } from '../../accounting/money';
 import type { BillListTotals } from '../../services/pos/billList';
 import { spacing } from '../../theme';
-import { CaptionFigures } from '../books/CaptionFigures';
 import { AppText } from '../common/AppText';
+import { CaptionFigures } from '../common/CaptionFigures';
 import { Card } from '../common/Card';
 
 export function BillTotalsCard({

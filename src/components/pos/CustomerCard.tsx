@@ -8,13 +8,13 @@ import type { BillDetails, BillParty } from '../../accounting/pos/billDetails';
 import type { CompanyContext } from '../../services/companyContext';
 import { copyBillParty } from '../../services/pos/billForm';
 import { spacing } from '../../theme';
-import { PartyPickerSheet } from '../bot/PartyPickerSheet';
+import { formatCaption } from '../common/formatCaption';
 import { FormTextField } from '../common/FormTextField';
 import { IconButton } from '../common/IconButton';
 import { MenuGroup } from '../common/MenuGroup';
 import { MenuLink } from '../common/MenuLink';
 import { MenuRowContent } from '../common/MenuRowContent';
-import { joinNotes } from './joinNotes';
+import { PartyPickerSheet } from '../contacts/PartyPickerSheet';
 
 function WalkInFields(): ReactElement {
   const { t } = useTranslation('pos');
@@ -72,7 +72,7 @@ export function CustomerCard({
         <MenuRowContent
           icon={Users}
           label={party.name}
-          description={joinNotes([party.gstin, party.state])}
+          description={formatCaption([party.gstin, party.state])}
         >
           <IconButton
             icon={X}

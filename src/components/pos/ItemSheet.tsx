@@ -6,11 +6,11 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import {
   type BillableItem,
   getBillableItemPage,
-} from '../../services/pos/billForm';
+} from '../../services/pos/billLines';
 import { EmptyState } from '../common/EmptyState';
+import { formatCaption } from '../common/formatCaption';
 import { OptionSheet, type SheetOption } from '../common/OptionSheet';
 import { QueryView } from '../common/QueryView';
-import { joinNotes } from './joinNotes';
 
 interface ItemSheetProps {
   onSelect(item: BillableItem): void;
@@ -29,7 +29,7 @@ export function ItemSheet({ onSelect, onClose }: ItemSheetProps): ReactElement {
   const options = (query.data ?? []).map((item): SheetOption<BillableItem> => ({
     value: item,
     label: item.name,
-    description: joinNotes([
+    description: formatCaption([
       item.unit,
       item.hsn && `HSN ${item.hsn}`,
       item.gstRate !== null && t('form.gstNote', { percent: item.gstRate }),

@@ -13,9 +13,9 @@ import {
 import { formatRate } from '../../documents/printFormats';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
+import { formatCaption } from '../common/formatCaption';
 import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
-import { joinNotes } from './joinNotes';
 
 interface LineSummaryProps {
   line: BillLine;
@@ -32,7 +32,7 @@ function describeLine(
   unit: string | null,
 ): string {
   const quantityText = unit ? `${quantity} ${unit}` : quantity;
-  return joinNotes([
+  return formatCaption([
     `${quantityText} × ${formatRate(rate)}`,
     discountPercent > 0 && t('form.discountNote', { percent: discountPercent }),
     gstRate > 0 && t('form.gstNote', { percent: gstRate }),

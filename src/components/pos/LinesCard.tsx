@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { TaxedAmounts } from '../../accounting/pos/billAmounts';
+import type { TaxedAmounts } from '../../accounting/gst';
 import type { BillDetails } from '../../accounting/pos/billDetails';
 import type { BillLinesState } from '../../hooks/pos/useBillLines';
 import { spacing } from '../../theme';

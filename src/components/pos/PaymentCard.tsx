@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { TaxedAmounts } from '../../accounting/gst';
 import { formatRupees } from '../../accounting/money';
-import {
-  getBillCharges,
-  type TaxedAmounts,
-} from '../../accounting/pos/billAmounts';
+import { getBillCharges } from '../../accounting/pos/billAmounts';
 import {
   type BillDetails,
   PAYMENT_MODES,

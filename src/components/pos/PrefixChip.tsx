@@ -2,7 +2,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountQuery } from '../../hooks/useQueries';
-import { getBillPrefix } from '../../services/pos/billNumbers';
+import { getBillPrefix } from '../../services/pos/billPrefix';
 import { Chip } from '../common/Chip';
 import { PrefixSheet } from './PrefixSheet';
 

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { showSuccessToast } from '../../hooks/toasts';
 import { useAction } from '../../hooks/useAction';
 import { useCompany } from '../../hooks/useCompany';
+import { getNextBillNumber } from '../../services/pos/billNumbers';
 import {
   createPrefixSchema,
-  getNextBillNumber,
   setBillPrefix,
-} from '../../services/pos/billNumbers';
+} from '../../services/pos/billPrefix';
 import { FormSheet } from '../common/FormSheet';
 import { FormTextField } from '../common/FormTextField';
 

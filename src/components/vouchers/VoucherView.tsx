@@ -11,6 +11,7 @@ import {
 import { buildDocument } from '../../services/documents/buildDocument';
 import { AppText } from '../common/AppText';
 import { ChipRow } from '../common/ChipRow';
+import { formatCaption } from '../common/formatCaption';
 import { OptionChip } from '../common/OptionChip';
 import { Screen } from '../common/Screen';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -104,9 +105,7 @@ export function VoucherView({
   return (
     <Screen
       title={voucher.typeName ?? t(`common:voucherTypes.${voucher.type}`)}
-      subtitle={[voucher.number, formatDate(voucher.date)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={formatCaption([voucher.number, formatDate(voucher.date)])}
       actions={<VoucherHeaderActions voucherNumber={voucher.number} />}
       toolbar={toolbar}
       footer={<VoucherFooter recipient={recipient} />}

@@ -1,6 +1,6 @@
 import type { MessagingApp } from '../../platform/messaging';
 import type { SqlReader, SqlWriter } from '../../platform/sqlite';
-import { selectRows, sql } from '../sqlFragment';
+import { joinConditions, selectRows, sql } from '../sqlFragment';
 
 export type BotResult = 'sent' | 'unknownSender' | 'refused' | 'error';
 
@@ -24,7 +24,7 @@ export const BOT_LOG_COLUMNS = sql`entry_id AS entryId, timestamp, message_id AS
   chat_id AS chatId, sender_name AS senderName, mobile_number AS mobileNumber, keyword,
   company_id AS companyId, ledger_id AS ledgerId, ledger_name AS ledgerName, result, reason`;
 
-export interface BotLogRange {
+interface BotLogRange {
   isUnansweredOnly: boolean;
   beforeEntryId: number | null;
   limit: number;
@@ -35,6 +35,10 @@ export function selectBotLogRows<Row extends BotLogRow>(
   reader: SqlReader,
   { isUnansweredOnly, beforeEntryId, limit }: BotLogRange,
 ): Promise<Row[]> {
+  const isInRange = joinConditions([
+    isUnansweredOnly && sql`result <> 'sent'`,
+    beforeEntryId !== null && sql`entry_id < ${beforeEntryId}`,
+  ]);
   return selectRows(
     reader,
     sql`SELECT ${BOT_LOG_COLUMNS}, state AS shareState,
@@ -43,8 +47,7 @@ export function selectBotLogRows<Row extends BotLogRow>(
         WHERE permission.company_id = bot_log.company_id
           AND permission.mobile_number = bot_log.mobile_number) AS permissionCount
     FROM bot_log LEFT JOIN share_queue USING (entry_id)
-    WHERE ${isUnansweredOnly ? sql`result <> 'sent'` : sql`1`}
-      ${beforeEntryId === null ? sql`` : sql`AND entry_id < ${beforeEntryId}`}
+    WHERE ${isInRange}
     ORDER BY entry_id DESC LIMIT ${limit}`,
   );
 }

@@ -1,7 +1,7 @@
 import type { SqlReader, SqlWriter } from '../../platform/sqlite';
 
 /** By ledger id, whether one number may see that ledger. */
-export type LedgerPermissions = ReadonlyMap<string, boolean>;
+type LedgerPermissions = ReadonlyMap<string, boolean>;
 
 export async function selectLedgerPermissions(
   reader: SqlReader,

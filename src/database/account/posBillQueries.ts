@@ -1,16 +1,19 @@
 import type { EpochDay, Paise } from '@lekhapal/workbook';
+import type { TaxedAmounts } from '../../accounting/gst';
 import type { Period } from '../../accounting/periods';
-import type {
-  BillAmounts,
-  TaxedAmounts,
-} from '../../accounting/pos/billAmounts';
+import type { BillAmounts } from '../../accounting/pos/billAmounts';
 import type {
   BillDetails,
   PaymentMode,
 } from '../../accounting/pos/billDetails';
 import type { SqlReader } from '../../platform/sqlite';
 import type { RowRange } from '../books/masterQueries';
-import { selectRows, sql, type SqlFragment } from '../sqlFragment';
+import {
+  joinConditions,
+  selectRows,
+  sql,
+  type SqlFragment,
+} from '../sqlFragment';
 import { buildContainsCondition, buildEveryWordCondition } from '../textSearch';
 
 /** `inTally` is a saved bill that has a voucher in Tally. */
@@ -81,10 +84,12 @@ function buildFilterCondition(
   scope: BillScope,
   { period, status, searchText }: BillFilter,
 ): SqlFragment {
-  const isInPeriod = sql`status <> 'draft' AND date BETWEEN ${period.from} AND ${period.to}`;
-  return sql`${status === 'draft' ? sql`1` : isInPeriod}
-    AND ${status ? sql`${STATUS} = ${status}` : sql`1`}
-    AND ${buildBillSearchCondition(scope, searchText)}`;
+  return joinConditions([
+    status !== 'draft' &&
+      sql`status <> 'draft' AND date BETWEEN ${period.from} AND ${period.to}`,
+    status !== undefined && sql`${STATUS} = ${status}`,
+    buildBillSearchCondition(scope, searchText),
+  ]);
 }
 
 function convertToBill({

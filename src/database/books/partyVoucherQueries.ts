@@ -9,7 +9,7 @@ export interface PartyVoucherFilter {
   isLatestOnly: boolean;
 }
 
-export interface PartyVoucherRow {
+interface PartyVoucherRow {
   voucherId: string;
   date: EpochDay;
 }

@@ -1,9 +1,5 @@
-import {
-  type Paise,
-  VOUCHER_TYPES,
-  type VoucherType,
-} from '@lekhapal/workbook';
-import type { GstAmounts } from '../../accounting/gst';
+import { VOUCHER_TYPES, type VoucherType } from '@lekhapal/workbook';
+import type { TaxedAmounts } from '../../accounting/gst';
 import type { SqlReader } from '../../platform/sqlite';
 import {
   joinConditions,
@@ -33,17 +29,13 @@ export interface VoucherRange {
   limit: number | null;
 }
 
-export interface VoucherAmounts extends GstAmounts {
-  totalAmount: Paise;
-}
-
-export interface ListedVoucher extends VoucherRow, VoucherAmounts {
+export interface ListedVoucher extends VoucherRow, TaxedAmounts {
   cancelled: 0 | 1;
   /** Set if the row is a POS bill and not a voucher of Tally. */
   posBillId?: number;
 }
 
-export interface VoucherSums extends VoucherAmounts {
+export interface VoucherSums extends TaxedAmounts {
   /** Includes cancelled vouchers. */
   voucherCount: number;
 }

@@ -10,7 +10,10 @@ import {
   getRateAfterTaxSwitch,
   stepQuantity,
 } from '../../accounting/pos/lineValues';
-import { type BillableItem, createBillLine } from '../../services/pos/billForm';
+import {
+  type BillableItem,
+  createBillLine,
+} from '../../services/pos/billLines';
 import { type Action, useAction } from '../useAction';
 import { useCompany } from '../useCompany';
 

@@ -30,10 +30,8 @@ it.each([
     await pressSwitch('Auto-send');
     await pressButton(label);
 
-    expect([bot.autoSend.isEnabled, bot.permissions.openedPages]).toEqual([
-      isEnabled,
-      openedPages,
-    ]);
+    expect(bot.autoSend.isEnabled).toBe(isEnabled);
+    expect(bot.permissions.openedPages).toEqual(openedPages);
   },
 );
 
@@ -43,10 +41,8 @@ it('leaves Auto-send off after consent to the accessibility service alone', asyn
   await pressButton('Turn on: Accessibility service');
   await pressButton('Accept');
 
-  expect([bot.autoSend.isEnabled, bot.permissions.openedPages]).toEqual([
-    false,
-    ['accessibility'],
-  ]);
+  expect(bot.autoSend.isEnabled).toBe(false);
+  expect(bot.permissions.openedPages).toEqual(['accessibility']);
 });
 
 it('turns Auto-send off without a question', async () => {

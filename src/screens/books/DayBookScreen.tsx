@@ -18,7 +18,7 @@ import { useCompanyQuery } from '../../hooks/useQueries';
 import { useReportPeriod } from '../../hooks/useReportPeriod';
 import type { ScreenProps } from '../../navigation/routes';
 import { getDayBookTable } from '../../services/books/bookTables';
-import { getVoucherSums } from '../../services/books/voucherList';
+import { getVoucherListTotal } from '../../services/books/voucherList';
 
 const ORDERS: VoucherOrder[] = ['newestFirst', 'oldestFirst'];
 
@@ -32,7 +32,7 @@ export function DayBookScreen({ route }: ScreenProps<'DayBook'>): ReactElement {
   const [order, setOrder] = useState(ORDERS[0]);
   const filter = { period, voucherType, ledgerId, searchText };
   const query = useCompanyQuery(['voucherSums', filter], () =>
-    getVoucherSums(company, filter),
+    getVoucherListTotal(company, filter),
   );
 
   return (

@@ -2,13 +2,13 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import User from 'lucide-react-native/icons/user';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PartyPickerSheet } from '../../components/bot/PartyPickerSheet';
 import { PreviewChat } from '../../components/bot/PreviewChat';
 import { Chip } from '../../components/common/Chip';
 import { ChipRow } from '../../components/common/ChipRow';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { PartyPickerSheet } from '../../components/contacts/PartyPickerSheet';
 import { useCompanyQuery } from '../../hooks/useQueries';
 import {
   getKeywordName,

@@ -31,8 +31,8 @@ import {
 import {
   addVoucherSums,
   getMonthlyVoucherSums,
-  getVoucherTotal,
-  type VoucherTotal,
+  sumWithPosSubtotal,
+  type VoucherListTotal,
 } from './voucherList';
 
 interface VoucherListDocument {
@@ -67,7 +67,7 @@ async function prepareVoucherList(
 
 function describePosSubtotal(
   i18n: I18n,
-  { posSubtotal }: VoucherTotal,
+  { posSubtotal }: VoucherListTotal,
 ): string | null {
   return posSubtotal.voucherCount > 0
     ? formatAmountLine(i18n.t('books:posSubtotal'), posSubtotal.totalAmount)
@@ -87,7 +87,7 @@ export async function buildDayBookDocument(
       addVoucherSums(rows.filter(row => row.voucherType === type)).totalAmount,
     ),
   );
-  const total = getVoucherTotal(rows);
+  const total = sumWithPosSubtotal(rows);
   return prepareVoucherList(company, {
     title: i18n.t('books:dayBook.title'),
     period,

@@ -1,7 +1,7 @@
 import type { i18n as I18n } from 'i18next';
+import type { TaxedAmounts } from '../../accounting/gst';
 import type {
   ListedVoucher,
-  VoucherAmounts,
   VoucherFilter,
 } from '../../database/books/voucherListQueries';
 import type {
@@ -22,6 +22,7 @@ import {
   createLabelCells,
   createVoucherCells,
   getVoucherHeadings,
+  getVoucherTypeNames,
 } from '../reports/voucherColumns';
 import type { CashBankBook, CashMovement } from './cashBankBook';
 import {
@@ -31,8 +32,8 @@ import {
 } from './register';
 import {
   getAllVouchers,
-  getVoucherSums,
-  type VoucherTotal,
+  getVoucherListTotal,
+  type VoucherListTotal,
 } from './voucherList';
 
 export const GST_AMOUNT_NAMES = [
@@ -60,29 +61,66 @@ async function getSubtitles(
   return [...createSubtitles(i18n, filter, ledger?.name), ...typeLines];
 }
 
-function createListedVoucherCells(
-  i18n: I18n,
-  voucher: ListedVoucher,
+type AmountNames = readonly (keyof TaxedAmounts)[];
+
+function createAmountCells(
+  amounts: TaxedAmounts,
+  amountNames: AmountNames,
 ): ReportCell[] {
-  return createVoucherCells(
-    i18n,
-    voucher.cancelled
-      ? { ...voucher, particulars: i18n.t('books:cancelled') }
-      : voucher,
-  );
+  return amountNames.map(name => createAmountCell(amounts[name]));
+}
+
+function createVoucherRows(
+  i18n: I18n,
+  vouchers: ListedVoucher[],
+  amountNames: AmountNames,
+): ReportTableRow[] {
+  const typeNames = getVoucherTypeNames(i18n);
+  return vouchers.map(voucher => ({
+    cells: [
+      ...createVoucherCells(
+        typeNames,
+        voucher.cancelled
+          ? { ...voucher, particulars: i18n.t('books:cancelled') }
+          : voucher,
+      ),
+      ...createAmountCells(voucher, amountNames),
+    ],
+  }));
+}
+
+function createTotalRow(
+  label: string,
+  amounts: TaxedAmounts,
+  amountNames: AmountNames,
+): ReportTableRow {
+  return {
+    cells: [
+      ...createLabelCells(label),
+      ...createAmountCells(amounts, amountNames),
+    ],
+    isEmphasized: true,
+  };
 }
 
 /** Returns the POS subtotal, if there are POS bills, and then the total that includes it. */
-function getTotalLines(
+function createTotalRows(
   i18n: I18n,
   label: string,
-  total: VoucherTotal,
-): { label: string; amounts: VoucherAmounts }[] {
-  const posLines =
+  total: VoucherListTotal,
+  amountNames: AmountNames,
+): ReportTableRow[] {
+  const posRows =
     total.posSubtotal.voucherCount > 0
-      ? [{ label: i18n.t('books:posSubtotal'), amounts: total.posSubtotal }]
+      ? [
+          createTotalRow(
+            i18n.t('books:posSubtotal'),
+            total.posSubtotal,
+            amountNames,
+          ),
+        ]
       : [];
-  return [...posLines, { label, amounts: total }];
+  return [...posRows, createTotalRow(label, total, amountNames)];
 }
 
 export async function getDayBookTable(
@@ -91,41 +129,17 @@ export async function getDayBookTable(
 ): Promise<ReportTable> {
   const { i18n } = company.account.runtime;
   const vouchers = await getAllVouchers(company, filter);
-  const sums = await getVoucherSums(company, filter);
+  const sums = await getVoucherListTotal(company, filter);
   return {
     title: i18n.t('books:dayBook.title'),
     subtitles: await getSubtitles(company, filter),
     columns: createColumns(getVoucherHeadings(i18n), [
       i18n.t('columns.amount'),
     ]),
-    rows: vouchers.map(voucher => ({
-      cells: [
-        ...createListedVoucherCells(i18n, voucher),
-        createAmountCell(voucher.totalAmount),
-      ],
-    })),
-    totalRows: getTotalLines(i18n, i18n.t('columns.total'), sums).map(
-      ({ label, amounts }) => ({
-        cells: [
-          ...createLabelCells(label),
-          createAmountCell(amounts.totalAmount),
-        ],
-      }),
-    ),
-  };
-}
-
-function createRegisterRow(
-  textCells: ReportCell[],
-  amounts: VoucherAmounts,
-  isEmphasized = false,
-): ReportTableRow {
-  return {
-    cells: [
-      ...textCells,
-      ...REGISTER_AMOUNT_NAMES.map(name => createAmountCell(amounts[name])),
-    ],
-    isEmphasized,
+    rows: createVoucherRows(i18n, vouchers, ['totalAmount']),
+    totalRows: createTotalRows(i18n, i18n.t('columns.total'), sums, [
+      'totalAmount',
+    ]),
   };
 }
 
@@ -133,21 +147,18 @@ function createRegisterRow(
 async function getSectionRows(
   company: CompanyContext,
   filter: VoucherFilter & Required<Pick<VoucherFilter, 'voucherType'>>,
-  total: VoucherTotal,
+  total: VoucherListTotal,
 ): Promise<ReportTableRow[]> {
   const { i18n } = company.account.runtime;
   const vouchers = await getAllVouchers(company, filter);
   const label = i18n.t('books:register.sectionTotal', {
     voucherType: i18n.t(`voucherTypes.${filter.voucherType}`),
   });
-  const totalRows = getTotalLines(i18n, label, total).map(line =>
-    createRegisterRow(createLabelCells(line.label), line.amounts, true),
+  return createVoucherRows(i18n, vouchers, REGISTER_AMOUNT_NAMES).concat(
+    vouchers.length > 0
+      ? createTotalRows(i18n, label, total, REGISTER_AMOUNT_NAMES)
+      : [],
   );
-  return vouchers
-    .map(voucher =>
-      createRegisterRow(createListedVoucherCells(i18n, voucher), voucher),
-    )
-    .concat(vouchers.length > 0 ? totalRows : []);
 }
 
 export async function getRegisterTable(
@@ -175,9 +186,10 @@ export async function getRegisterTable(
     ),
     rows: invoiceRows.concat(noteRows),
     totalRows: [
-      createRegisterRow(
-        createLabelCells(i18n.t('books:register.netTotal')),
+      createTotalRow(
+        i18n.t('books:register.netTotal'),
         netTotal,
+        REGISTER_AMOUNT_NAMES,
       ),
     ],
   };

@@ -12,7 +12,11 @@ import { cancelBill } from '../pos/storedBills';
 import { getStockSummary } from '../stock/stockSummary';
 import { getDayBookTable, getRegisterTable } from './bookTables';
 import { getRegister } from './register';
-import { getAllVouchers, getVoucherPage, getVoucherSums } from './voucherList';
+import {
+  getAllVouchers,
+  getVoucherPage,
+  getVoucherListTotal,
+} from './voucherList';
 
 const period = THIS_MONTH;
 
@@ -61,7 +65,7 @@ describe('a sale in Tally, two saved bills, a cancelled bill and a draft', () =>
       const rows = await getAllVouchers(company, filter);
 
       expect(rows.map(row => row.voucherNumber)).toEqual(expectedNumbers);
-      expect(await getVoucherSums(company, filter)).toMatchObject({
+      expect(await getVoucherListTotal(company, filter)).toMatchObject({
         voucherCount: rows.length,
         totalAmount: expectedTotal,
       });

@@ -10,8 +10,8 @@ import type { CompanyContext } from '../companyContext';
 import {
   addVoucherSums,
   getMonthlyVoucherSums,
-  getVoucherTotal,
-  type VoucherTotal,
+  sumWithPosSubtotal,
+  type VoucherListTotal,
 } from './voucherList';
 
 /** The type of the notes that reduce each register. */
@@ -26,15 +26,15 @@ export interface RegisterRequest extends Omit<VoucherFilter, 'voucherType'> {
   kind: RegisterKind;
 }
 
-export interface RegisterMonth extends VoucherTotal {
+export interface RegisterMonth extends VoucherListTotal {
   /** The part of the month that is inside the register's period. */
   period: Period;
 }
 
-export interface RegisterSection {
+interface RegisterSection {
   /** The months that have vouchers, oldest first. */
   months: RegisterMonth[];
-  total: VoucherTotal;
+  total: VoucherListTotal;
 }
 
 export interface Register {
@@ -59,7 +59,7 @@ function createSection(
   const months = Array.from(
     groupBy(rows, row => row.isoMonthStart),
     ([isoMonthStart, monthRows]) => ({
-      ...getVoucherTotal(monthRows),
+      ...sumWithPosSubtotal(monthRows),
       period: getMonthWithin(isoMonthStart, period),
     }),
   );
@@ -67,7 +67,7 @@ function createSection(
     months: months.sort(
       (first, second) => first.period.from - second.period.from,
     ),
-    total: getVoucherTotal(rows),
+    total: sumWithPosSubtotal(rows),
   };
 }
 

@@ -1,7 +1,11 @@
 import { buildBooks } from '../../../test/builders/buildBooks';
 import { openTestCompany } from '../../../test/openTestCompany';
 import { parseIsoDate } from '../../accounting/dates';
-import { getAllVouchers, getVoucherPage, getVoucherSums } from './voucherList';
+import {
+  getAllVouchers,
+  getVoucherPage,
+  getVoucherListTotal,
+} from './voucherList';
 
 const period = {
   from: parseIsoDate('2026-04-01'),
@@ -71,7 +75,7 @@ describe.each([
   });
 
   it('sums the matching vouchers that are not cancelled', async () => {
-    const sums = await getVoucherSums(await openTestCompany(books), {
+    const sums = await getVoucherListTotal(await openTestCompany(books), {
       period,
       ...filter,
     });

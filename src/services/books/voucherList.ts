@@ -1,4 +1,5 @@
 import type { VoucherType } from '@lekhapal/workbook';
+import type { TaxedAmounts } from '../../accounting/gst';
 import { sumBy } from '../../accounting/money';
 import {
   selectListedBills,
@@ -9,7 +10,6 @@ import {
   type MonthlyVoucherSums,
   selectListedVouchers,
   selectMonthlyVoucherSums,
-  type VoucherAmounts,
   type VoucherFilter,
   type VoucherOrder,
   type VoucherRange,
@@ -22,7 +22,7 @@ import { getBillScope } from '../pos/posCompany';
 import { PAGE_ROW_COUNT } from '../reports/runningRows';
 import { mergeVoucherLists } from './voucherMerge';
 
-export interface VoucherTotal extends VoucherSums {
+export interface VoucherListTotal extends VoucherSums {
   /** The part of the sums that comes from POS bills. */
   posSubtotal: VoucherSums;
 }
@@ -97,7 +97,7 @@ export function addVoucherSums(
   rows: MonthlyVoucherSums[],
   deductedType?: VoucherType,
 ): VoucherSums {
-  function sumAmount(name: keyof VoucherAmounts): number {
+  function sumAmount(name: keyof TaxedAmounts): number {
     return sumBy(rows, row =>
       row.voucherType === deductedType ? -row[name] : row[name],
     );
@@ -113,18 +113,20 @@ export function addVoucherSums(
   };
 }
 
-export function getVoucherTotal(rows: MonthlyVoucherSums[]): VoucherTotal {
+export function sumWithPosSubtotal(
+  rows: MonthlyVoucherSums[],
+): VoucherListTotal {
   return {
     ...addVoucherSums(rows),
     posSubtotal: addVoucherSums(rows.filter(row => row.isPos)),
   };
 }
 
-export async function getVoucherSums(
+export async function getVoucherListTotal(
   company: CompanyContext,
   filter: VoucherFilter,
-): Promise<VoucherTotal> {
-  return getVoucherTotal(
+): Promise<VoucherListTotal> {
+  return sumWithPosSubtotal(
     await getMonthlyVoucherSums(
       company,
       filter,

@@ -40,7 +40,7 @@ export interface BotLogEntry extends BotLogRow {
   permissionCount: number;
 }
 
-export type GrantedAnswer = Grant & Answer;
+type GrantedAnswer = Grant & Answer;
 
 /** What the bot does about one message. */
 export interface Decision {

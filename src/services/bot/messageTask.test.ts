@@ -4,6 +4,7 @@ import {
   NUMBERS,
   OPAQUE_CHAT_ID,
   setUpBot,
+  SHARMA_BALANCE,
 } from '../../../test/bot/setUpBot';
 import { importTestCompany } from '../../../test/openTestCompany';
 import { MILLISECONDS_PER_DAY } from '../../accounting/dates';
@@ -16,8 +17,6 @@ import { updateBotConfig } from './botConfig';
 import { getBotLogPage } from './botLog';
 import { setLedgerPermission } from './ledgerPermissions';
 import { createMessageTask } from './messageTask';
-
-const SHARMA_BALANCE = 'Closing Balance: ₹1,200.00 Dr';
 
 let bot;
 

@@ -4,11 +4,10 @@ import {
   NUMBERS,
   OPAQUE_CHAT_ID,
   setUpBot,
+  SHARMA_BALANCE,
 } from '../../../test/bot/setUpBot';
 import { setMobileOverride } from '../contacts/ledgerContact';
 import { linkChat, unlinkChat } from './senderLink';
-
-const SHARMA_BALANCE = 'Closing Balance: ₹1,200.00 Dr';
 
 let bot;
 

@@ -11,6 +11,7 @@ import {
   createLabelCells,
   createVoucherCells,
   getVoucherHeadings,
+  getVoucherTypeNames,
 } from '../reports/voucherColumns';
 import type { LedgerStatement, StatementRequest } from './ledgerStatement';
 
@@ -41,9 +42,10 @@ export function buildStatementTable(
     ],
     isEmphasized: true,
   };
+  const typeNames = getVoucherTypeNames(i18n);
   const voucherRows = rows.map(row => ({
     cells: [
-      ...createVoucherCells(i18n, row),
+      ...createVoucherCells(typeNames, row),
       createAmountCell(Math.max(row.amount, 0)),
       createAmountCell(Math.max(negateAmount(row.amount), 0)),
       createBalanceCell(row.runningBalance),

@@ -10,7 +10,7 @@ import { openTestCompany } from '../../../test/openTestCompany';
 import { formatIsoDate } from '../../accounting/dates';
 import { getCashBankBook } from '../books/cashBankBook';
 import { getRegister } from '../books/register';
-import { getVoucherSums } from '../books/voucherList';
+import { getVoucherListTotal } from '../books/voucherList';
 import { getPartyWiseReport } from '../outstanding/partyWiseReport';
 import { getHomeFigures } from './homeFigures';
 
@@ -95,7 +95,7 @@ describe('on generated books', () => {
   it('each bar of the chart equals the report that it opens', () =>
     assertProperty(async ({ trend }, company) => {
       for (const { period, ...amounts } of trend) {
-        const receipts = await getVoucherSums(company, {
+        const receipts = await getVoucherListTotal(company, {
           period,
           voucherType: 'receipt',
         });

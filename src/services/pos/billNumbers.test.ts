@@ -4,7 +4,7 @@ import {
   saveTestBill,
   saveTestDraft,
 } from '../../../test/pos/posBills';
-import { setBillPrefix } from './billNumbers';
+import { setBillPrefix } from './billPrefix';
 import { deleteBill } from './storedBills';
 
 async function saveWithPrefix(company, prefix) {

@@ -1,8 +1,6 @@
 import type { i18n as I18n } from 'i18next';
-import {
-  getRoundOffAmount,
-  type TaxedAmounts,
-} from '../../accounting/pos/billAmounts';
+import type { TaxedAmounts } from '../../accounting/gst';
+import { getRoundOffAmount } from '../../accounting/pos/billAmounts';
 import { getCustomerName } from '../../accounting/pos/billDetails';
 import type {
   BillFilter,

@@ -1,7 +1,9 @@
+import type { VoucherType } from '@lekhapal/workbook';
 import type { i18n as I18n } from 'i18next';
 import type { VoucherRow } from '../../database/books/voucherRowQueries';
 import type { ReportCell } from '../../documents/reportTable';
-import { formatVoucherType } from './voucherText';
+
+export type VoucherTypeNames = Record<VoucherType, string>;
 
 export function getVoucherHeadings(i18n: I18n): string[] {
   return [
@@ -12,12 +14,21 @@ export function getVoucherHeadings(i18n: I18n): string[] {
   ];
 }
 
+/** Call it once for each table: a translation takes longer than the rest of a row. */
+export function getVoucherTypeNames(i18n: I18n): VoucherTypeNames {
+  return i18n.t('voucherTypes', { returnObjects: true });
+}
+
 /** Returns the cells under `getVoucherHeadings`. */
-export function createVoucherCells(i18n: I18n, row: VoucherRow): ReportCell[] {
+export function createVoucherCells(
+  typeNames: VoucherTypeNames,
+  row: VoucherRow,
+): ReportCell[] {
+  const typeName = row.typeName ?? typeNames[row.voucherType];
   return [
     { kind: 'date', value: row.date },
-    row.particulars ?? formatVoucherType(i18n, row),
-    formatVoucherType(i18n, row),
+    row.particulars ?? typeName,
+    typeName,
     row.voucherNumber,
   ];
 }

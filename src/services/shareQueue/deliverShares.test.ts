@@ -1,11 +1,15 @@
 import {
   buildBotBooks,
   createSale,
-  enableAutoSend,
   getChatId,
   NUMBERS,
   setUpBot,
 } from '../../../test/bot/setUpBot';
+import {
+  getNotification,
+  getShareStates,
+  runDuringRendering,
+} from '../../../test/bot/shareQueue';
 import { importTestCompany } from '../../../test/openTestCompany';
 import { endTrial } from '../../../test/signInTestUser';
 import { updateBotConfig } from '../bot/botConfig';
@@ -13,37 +17,13 @@ import { removeCompany } from '../companies/removeCompany';
 import { setMobileOverride } from '../contacts/ledgerContact';
 import { closeSession } from '../session/closeSession';
 import { sendQueuedShares, sendShare } from './deliverShares';
-import { dismissShares, listQueuedShares, requeueShare } from './shareQueue';
+import { dismissShares, listQueuedShares } from './shareQueue';
 
 let bot;
 
 beforeEach(async () => {
   bot = await setUpBot();
 });
-
-afterEach(() => jest.restoreAllMocks());
-
-/** Oldest first. */
-async function getShareStates() {
-  return (await bot.getLog()).map(entry => entry.shareState).reverse();
-}
-
-function getNotification() {
-  return bot.notifications.visibleNotifications.get('shareQueue');
-}
-
-function runDuringRendering(operation) {
-  const { renderPdf } = bot.pdfRenderer;
-  bot.pdfRenderer.renderPdf = async (fileName, html) => {
-    await operation();
-    return renderPdf(fileName, html);
-  };
-}
-
-async function requestTwoPdfs() {
-  bot.queueMessage(NUMBERS.sharma, 'bill');
-  await bot.requestReply(NUMBERS.sharma, 'statement');
-}
 
 it('opens a PDF in the app that received the message', async () => {
   await bot.requestReply(
@@ -76,7 +56,7 @@ it('withholds a bill that a sync has moved to another party', async () => {
 
   await sendQueuedShares(bot.account);
 
-  expect(await getShareStates()).toEqual(['withheld']);
+  expect(await getShareStates(bot)).toEqual(['withheld']);
 });
 
 describe('a queued statement', () => {
@@ -87,8 +67,11 @@ describe('a queued statement', () => {
     [share] = await listQueuedShares(bot.account);
   });
 
-  it('waits behind a notification, with no file yet', () => {
-    expect(getNotification().title).toBe('1 PDF is waiting to be sent');
+  it('is counted in a notification', () => {
+    expect(getNotification(bot).title).toBe('1 PDF is waiting to be sent');
+  });
+
+  it('has no file before it is opened', () => {
     expect(bot.fileCache.files.size).toBe(0);
   });
 
@@ -115,13 +98,10 @@ describe('a queued statement', () => {
   it.each([
     ['opened', () => sendShare(bot.account, share)],
     ['dismissed', () => dismissShares(bot.account, [share.entryId])],
-  ])('removes its notification once it is %s', async (state, changeState) => {
+  ])('removes its notification once it is %s', async (_state, changeState) => {
     await changeState();
 
-    expect([await getShareStates(), getNotification()]).toEqual([
-      [state],
-      undefined,
-    ]);
+    expect(getNotification(bot)).toBeUndefined();
   });
 
   it('stays queued if WhatsApp cannot be started', async () => {
@@ -129,12 +109,15 @@ describe('a queued statement', () => {
       Promise.reject(new Error('No activity'));
 
     await expect(sendShare(bot.account, share)).rejects.toThrow('No activity');
-    expect(await getShareStates()).toEqual(['queued']);
+    expect(await getShareStates(bot)).toEqual(['queued']);
   });
 
   describe.each([
     ['before it is opened', changeState => changeState()],
-    ['while it is rendered', runDuringRendering],
+    [
+      'while it is rendered',
+      changeState => runDuringRendering(bot, changeState),
+    ],
   ])('is not shared if, %s,', (_timing, scheduleChange) => {
     it.each([
       [
@@ -186,10 +169,8 @@ describe('a queued statement', () => {
 
       await sendShare(bot.account, share);
 
-      expect([bot.messaging.openedChats, await getShareStates()]).toEqual([
-        [],
-        [expectedState],
-      ]);
+      expect(bot.messaging.openedChats).toEqual([]);
+      expect(await getShareStates(bot)).toEqual([expectedState]);
     });
 
     it('the trial ends', async () => {
@@ -198,98 +179,8 @@ describe('a queued statement', () => {
       await expect(sendShare(bot.account, share)).rejects.toMatchObject({
         code: 'sharingDisabled',
       });
-      expect([bot.messaging.openedChats, await getShareStates()]).toEqual([
-        [],
-        ['queued'],
-      ]);
+      expect(bot.messaging.openedChats).toEqual([]);
+      expect(await getShareStates(bot)).toEqual(['queued']);
     });
-  });
-});
-
-describe('with Auto-send on', () => {
-  beforeEach(() => enableAutoSend(bot));
-
-  it('sends every PDF and shows no notification', async () => {
-    await requestTwoPdfs();
-
-    expect([await getShareStates(), getNotification()]).toEqual([
-      ['sendPressed', 'sendPressed'],
-      undefined,
-    ]);
-  });
-
-  it.each([
-    ['the phone is locked', () => (bot.autoSend.isUnlocked = false)],
-    [
-      'accessibility is denied',
-      () => (bot.permissions.status.isAccessibilityEnabled = false),
-    ],
-    ['Android blocks the start', () => (bot.autoSend.result = 'notOpened')],
-  ])('falls back to the notification if %s', async (_name, changeDevice) => {
-    changeDevice();
-
-    await requestTwoPdfs();
-
-    expect(getNotification().title).toBe('2 PDFs are waiting to be sent');
-  });
-
-  it('opens no other PDF over one that the owner has to send', async () => {
-    bot.autoSend.result = 'notPressed';
-    await requestTwoPdfs();
-
-    await bot.requestReply(NUMBERS.sharma, 'receipt');
-
-    expect(await getShareStates()).toEqual(['opened', 'queued', 'queued']);
-  });
-
-  it('sends all waiting PDFs once the owner opens the first', async () => {
-    bot.autoSend.isUnlocked = false;
-    await requestTwoPdfs();
-    bot.autoSend.isUnlocked = true;
-
-    await sendQueuedShares(bot.account);
-
-    expect(await getShareStates()).toEqual(['sendPressed', 'sendPressed']);
-  });
-
-  it('sends the waiting PDFs that follow a withheld one', async () => {
-    bot.autoSend.isUnlocked = false;
-    await requestTwoPdfs();
-    await updateBotConfig(bot.account, { disabledKeywords: ['bill'] });
-    bot.autoSend.isUnlocked = true;
-
-    await sendQueuedShares(bot.account);
-
-    expect(await getShareStates()).toEqual(['withheld', 'sendPressed']);
-  });
-
-  it('sends the PDF that follows one whose rendering fails', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
-    jest
-      .spyOn(bot.pdfRenderer, 'renderPdf')
-      .mockRejectedValueOnce(new Error('Timeout'));
-
-    await requestTwoPdfs();
-
-    expect(await getShareStates()).toEqual(['queued', 'sendPressed']);
-  });
-
-  it('never queues a PDF again after Send was pressed', async () => {
-    await bot.requestReply(NUMBERS.sharma, 'bill');
-
-    await requeueShare(bot.account, (await bot.getLog())[0].entryId);
-
-    expect(await getShareStates()).toEqual(['sendPressed']);
-  });
-
-  it('answers another message while a PDF is being rendered', async () => {
-    let replyText;
-    runDuringRendering(
-      async () => (replyText = await bot.requestReply(NUMBERS.verma, 'help')),
-    );
-
-    await bot.requestReply(NUMBERS.sharma, 'bill');
-
-    expect(replyText).toContain('*statement*');
   });
 });

@@ -12,6 +12,7 @@ import {
   createLabelCells,
   createVoucherCells,
   getVoucherHeadings,
+  getVoucherTypeNames,
 } from '../reports/voucherColumns';
 import type { ItemMovement, ItemMovementRequest } from './itemMovement';
 import type { StockSummary } from './stockSummary';
@@ -92,9 +93,10 @@ export function buildItemMovementTable(
   { balance, rows }: ItemMovement,
 ): ReportTable {
   const { unit } = balance;
+  const typeNames = getVoucherTypeNames(i18n);
   const voucherRows = rows.map(row => ({
     cells: [
-      ...createVoucherCells(i18n, row),
+      ...createVoucherCells(typeNames, row),
       ...createFlowCells(row, unit),
       createQuantityCell(row.runningBalance, unit),
       null,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { AppText } from '../common/AppText';
+import { AppText } from './AppText';
 
 /** Small labelled figures that wrap as whole units. */
 export function CaptionFigures({
