@@ -83,7 +83,7 @@ const useStyles = createStyleHook(colors => ({
     padding: spacing.tiny,
     paddingLeft: spacing.large,
   },
-  title: { flex: 1, paddingVertical: spacing.small },
+  title: { flex: 1, marginVertical: spacing.small },
   content: {
     gap: spacing.medium,
     paddingHorizontal: spacing.large,

@@ -7,6 +7,8 @@ import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+export const MIN_HEADER_HEIGHT = 56;
+
 export interface HeaderProps {
   /** An element replaces the title text. */
   title: string | ReactElement;
@@ -25,7 +27,13 @@ export function Header({
   // Read once: `canGoBack` is true for the first screen too while another one covers it.
   const [hasBackButton] = useState(navigation.canGoBack);
   return (
-    <View style={[styles.header, !hasBackButton && styles.withoutBackButton]}>
+    <View
+      style={[
+        styles.header,
+        !hasBackButton && styles.withoutBackButton,
+        !actions && styles.withoutActions,
+      ]}
+    >
       {hasBackButton && (
         <IconButton
           icon={ArrowLeft}
@@ -55,11 +63,12 @@ export function Header({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 56,
+    minHeight: MIN_HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.tiny,
   },
   withoutBackButton: { paddingLeft: spacing.large },
-  titles: { flex: 1, paddingRight: spacing.tiny },
+  withoutActions: { paddingRight: spacing.large },
+  titles: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import Toast, {
 } from 'react-native-toast-message';
 import { shadows, spacing, type Tone } from '../../theme';
 import { Card } from './Card';
+import { MIN_HEADER_HEIGHT } from './Header';
 import { MenuRowContent } from './MenuRowContent';
 
 function renderToast(tone: Tone, icon: LucideIcon, message = ''): ReactElement {
@@ -27,6 +28,7 @@ const TOAST_CONFIG: ToastConfig = {
   error: ({ text1 }) => renderToast('danger', CircleAlert, text1),
 };
 
+/** Shows toasts below the header, so that its buttons can still be pressed. */
 export function ToastHost(
   props: Pick<ToastProps, 'onShow' | 'onHide'>,
 ): ReactElement {
@@ -35,7 +37,7 @@ export function ToastHost(
     <Toast
       {...props}
       config={TOAST_CONFIG}
-      topOffset={insets.top + spacing.small}
+      topOffset={insets.top + MIN_HEADER_HEIGHT + spacing.small}
     />
   );
 }
