@@ -9,6 +9,7 @@ import { PeriodControl } from '../../components/common/PeriodControl';
 import { QueryView } from '../../components/common/QueryView';
 import { ReportScreen } from '../../components/common/ReportScreen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { PartyBanner } from '../../components/contacts/PartyBanner';
 import { ShareReportButton } from '../../components/sharing/ShareReportButton';
 import { useCompany } from '../../hooks/useCompany';
 import { useCompanyQuery } from '../../hooks/useQueries';
@@ -97,6 +98,9 @@ export function RegisterScreen({
         </>
       }
     >
+      {ledgerId && searchText === '' ? (
+        <PartyBanner ledgerId={ledgerId} />
+      ) : null}
       <QueryView query={query}>{renderList}</QueryView>
     </ReportScreen>
   );

@@ -5,7 +5,10 @@ import { renderScreen } from '../../../test/renderApp';
 import { parseIsoDate } from '../../accounting/dates';
 
 const books = buildBooks({
-  ledgers: { Sharma: 'Sundry Debtors', Verma: 'Sundry Debtors' },
+  ledgers: {
+    Sharma: { groupId: 'Sundry Debtors', mobileNumbers: ['+919876543210'] },
+    Verma: 'Sundry Debtors',
+  },
   vouchers: [
     {
       date: '2026-04-05',
@@ -28,6 +31,15 @@ async function openScreen(name, params) {
 async function pressText(text) {
   fireEvent.press(await screen.findByText(text));
 }
+
+it.each([
+  ['DayBook', {}],
+  ['Register', { kind: 'sales' }],
+])('offers to call the party that filters %s', async (name, params) => {
+  await openScreen(name, { ...params, ledgerId: 'Sharma' });
+
+  expect(await screen.findByLabelText('Call Sharma')).toBeOnTheScreen();
+});
 
 describe('Day Book', () => {
   it.each([
