@@ -68,7 +68,7 @@ it('shares a demo report as a PDF', async () => {
   await page.getByLabel('Share', { exact: true }).click();
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    pressInOrder('PDF'),
+    pressInOrder('Share PDF'),
   ]);
 
   expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);

@@ -43,13 +43,13 @@ export function ShareReportButton({
           options={[
             {
               value: 'pdf',
-              label: 'PDF',
+              label: t('actions.sharePdf'),
               description: t('shareReport.pdfHint'),
               icon: FileText,
             },
             {
               value: 'csv',
-              label: 'CSV',
+              label: t('actions.shareCsv'),
               description: t('shareReport.csvHint'),
               icon: FileSpreadsheet,
             },

@@ -138,7 +138,7 @@ describe("a party's Ledger Statement", () => {
     const { shares } = runtime.dependencies.shareSheet;
 
     await pressButton('Share');
-    await pressText('PDF');
+    await pressText('Share PDF');
 
     await waitFor(() => expect(shares).toHaveLength(1));
     expect(shares[0].file.content).not.toContain('Gupta');

@@ -54,7 +54,7 @@ export function LedgerStatementScreen({
 
   return (
     <ReportScreen
-      title={balance && !isParty ? balance.name : t('statement.shortTitle')}
+      title={balance && !isParty ? balance.name : t('statement.title')}
       subtitle={balance && !isParty ? t('statement.title') : undefined}
       searchText={searchText}
       onChangeSearchText={setSearchText}

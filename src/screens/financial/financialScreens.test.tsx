@@ -130,7 +130,7 @@ it.each([
   const { shareSheet } = await openScreen(name, params);
 
   await pressButton('Share');
-  await pressText('CSV');
+  await pressText('Share CSV');
 
   await waitFor(() =>
     expect(shareSheet.shares[0].file.content).toContain(expected),

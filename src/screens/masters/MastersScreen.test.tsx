@@ -64,7 +64,7 @@ it.each([
     .dependencies;
 
   await pressButton('Share');
-  await pressButton('CSV');
+  await pressButton('Share CSV');
 
   await waitFor(() =>
     expect(shareSheet.shares[0].file.content).toContain(expectedText),

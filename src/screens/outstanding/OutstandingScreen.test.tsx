@@ -15,7 +15,7 @@ beforeEach(async () => {
 
 async function shareCsv() {
   fireEvent.press(screen.getByLabelText('Share'));
-  await pressText('CSV');
+  await pressText('Share CSV');
   await waitFor(() => expect(dependencies.shareSheet.shares).toHaveLength(1));
   return dependencies.shareSheet.shares[0].file.content.trim().split('\r\n');
 }

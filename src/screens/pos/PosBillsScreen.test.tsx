@@ -26,7 +26,7 @@ it('shares a CSV with the lines of the bills', async () => {
   const { shareSheet } = await openList();
 
   await pressButton('Share');
-  await pressButton('CSV');
+  await pressButton('Share CSV');
 
   await waitFor(() =>
     expect(shareSheet.shares).toMatchObject([

@@ -10,7 +10,7 @@ async function enterSearchText(searchText) {
 }
 
 it.each([
-  ['shrma', 'Sharma', 'Statement'],
+  ['shrma', 'Sharma', 'Ledger Statement'],
   ['bolt', 'Bolt', 'Bolt'],
   ['sales 3', 'Sales 3', 'Sales'],
   ['trail balance', 'Trial Balance', 'Trial Balance'],
