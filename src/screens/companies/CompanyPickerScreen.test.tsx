@@ -15,7 +15,7 @@ function startApp() {
 }
 
 function addOtherWorkbook(sheets = serializeBooks(OTHER_BOOKS)) {
-  fixture.createFile({ name: 'Lekhapal Mehta', sheets });
+  fixture.createFile({ name: 'Lekhapal - Mehta (1-Apr-26)', sheets });
 }
 
 /** Waits for Home and its automatic sync, and returns the switcher. */
@@ -29,7 +29,7 @@ it('downloads a workbook with a progress bar and then opens it', async () => {
   addOtherWorkbook();
   startApp();
 
-  fireEvent.press(await screen.findByText('Lekhapal Mehta'));
+  fireEvent.press(await screen.findByText('Mehta (1-Apr-26)'));
 
   expect(
     screen.getByRole('progressbar', { name: /Downloading/ }),
@@ -43,7 +43,7 @@ it('locates the error in a workbook that cannot be imported', async () => {
   addOtherWorkbook(sheets);
   startApp();
 
-  fireEvent.press(await screen.findByText('Lekhapal Mehta'));
+  fireEvent.press(await screen.findByText('Mehta (1-Apr-26)'));
 
   expect(
     await screen.findByText(/Entries 2026-04.*row 2.*amount.*12,50/),
@@ -57,7 +57,7 @@ it('finds a new workbook when Drive is searched again', async () => {
 
   fireEvent.press(screen.getByLabelText('Search Drive again'));
 
-  expect(await screen.findByText('Lekhapal Mehta')).toBeOnTheScreen();
+  expect(await screen.findByText('Mehta (1-Apr-26)')).toBeOnTheScreen();
 });
 
 it('lists downloaded companies while offline', async () => {
