@@ -72,7 +72,7 @@ describe('Profit & Loss', () => {
 
     expect(
       await screen.findByRole('button', { name: 'Bolt' }),
-    ).toHaveTextContent(/10 Nos₹150\.00/);
+    ).toHaveTextContent(/₹150\.00.*10 Nos/);
   });
 });
 
