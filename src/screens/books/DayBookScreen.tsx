@@ -11,6 +11,7 @@ import { PeriodControl } from '../../components/common/PeriodControl';
 import { QueryView } from '../../components/common/QueryView';
 import { ReportScreen } from '../../components/common/ReportScreen';
 import { VoucherTypeChip } from '../../components/common/VoucherTypeChip';
+import { PartyBanner } from '../../components/contacts/PartyBanner';
 import { ShareReportButton } from '../../components/sharing/ShareReportButton';
 import type { VoucherOrder } from '../../database/books/voucherListQueries';
 import { useCompany } from '../../hooks/useCompany';
@@ -64,6 +65,9 @@ export function DayBookScreen({ route }: ScreenProps<'DayBook'>): ReactElement {
         </>
       }
     >
+      {ledgerId && searchText === '' ? (
+        <PartyBanner ledgerId={ledgerId} />
+      ) : null}
       <QueryView query={query}>
         {sums => (
           <VoucherList

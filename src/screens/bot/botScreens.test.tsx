@@ -55,7 +55,7 @@ describe('Bot Settings', () => {
       'Your phone has stopped the bot',
       () => (bot.incomingMessages.listenerStatus.isConnected = false),
     ],
-    ['Your trial or plan has ended', () => endTrial(bot.runtime)],
+    ['Your trial or licence has ended', () => endTrial(bot.runtime)],
     [
       'No company is selected',
       () => updateBotConfig(bot.account, { companyIds: ['removed'] }),
