@@ -89,6 +89,14 @@ it.each([
   expect(await bot.requestReply(NUMBERS.owner, text)).toContain(expected);
 });
 
+it('says that an empty "all bills" covers only this month', async () => {
+  const bot = await setUpBot({ vouchers: [createSale('2026-08-31', 100)] });
+
+  expect(await bot.requestReply(NUMBERS.sharma, 'all bills')).toContain(
+    'You have no bills this month.',
+  );
+});
+
 it('names the company and the date of the data, and announces the PDF', async () => {
   const bot = await setUpBot();
   bot.clock.advanceTime(48 * 60 * 60 * 1000);

@@ -120,6 +120,10 @@ export async function composeAnswer(
     to: period.to,
   });
   const { message, fileName, isEmpty } = await buildDocument(company, request);
+  if (isEmpty && keyword === 'allBills') {
+    const notice = i18n.t('bot:reply.noBillsThisMonth');
+    return createAnswer(company, `${formatBold(name)}\n${notice}`, null);
+  }
   return createAnswer(
     company,
     message,
