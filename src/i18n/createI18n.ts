@@ -1,4 +1,5 @@
 import { createInstance, type i18n as I18n } from 'i18next';
+import { groupDigits } from '../accounting/money';
 import { en } from './locales/en';
 import { hi } from './locales/hi';
 
@@ -28,5 +29,6 @@ export function createI18n(preferredLanguageCodes: string[]): I18n {
     // React Native renders text as text, and the document templates escape their own values.
     interpolation: { escapeValue: false },
   });
+  i18n.services.formatter?.add('grouped', count => groupDigits(String(count)));
   return i18n;
 }

@@ -1,5 +1,4 @@
 import type { i18n as I18n } from 'i18next';
-import { groupDigits } from '../../accounting/money';
 import { describeSyncFailure } from './describeSyncFailure';
 import type { SyncOutcome } from './syncLog';
 import type { ChangeCounts } from './voucherDiff';
@@ -10,7 +9,7 @@ function describeChanges(i18n: I18n, counts: ChangeCounts): string {
   const changes = COUNT_NAMES.filter(name => counts[name] > 0)
     .map(name =>
       i18n.t(`sync:outcomes.${name}`, {
-        formattedCount: groupDigits(String(counts[name])),
+        count: counts[name],
       }),
     )
     .join(', ');
@@ -24,7 +23,6 @@ export function describeSyncOutcome(i18n: I18n, outcome: SyncOutcome): string {
     case 'imported':
       return i18n.t('sync:outcomes.imported', {
         count: outcome.voucherCount,
-        formattedCount: groupDigits(String(outcome.voucherCount)),
       });
     case 'updated':
       return describeChanges(i18n, outcome);
