@@ -8,7 +8,8 @@ body,
   display: flex;
   overflow: clip;
 }
-#phone input:focus {
+#phone input:focus,
+[aria-modal] input:focus {
   outline: none;
 }
 #tools {
