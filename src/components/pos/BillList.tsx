@@ -2,10 +2,7 @@ import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import type {
-  BillFilter,
-  PosBill,
-} from '../../database/account/posBillQueries';
+import type { BillFilter } from '../../database/account/posBillQueries';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { type BillListTotals, getBillPage } from '../../services/pos/billList';
@@ -14,8 +11,7 @@ import { EmptyState } from '../common/EmptyState';
 import { NoMatches } from '../common/NoMatches';
 import { QueryView } from '../common/QueryView';
 import { SyncRefreshControl } from '../common/SyncRefreshControl';
-import { Touchable } from '../common/Touchable';
-import { BillCard } from './BillCard';
+import { BillListRow } from './BillListRow';
 import { BillTotalsCard } from './BillTotalsCard';
 
 /** Lets the last bill scroll clear of the floating button. */
@@ -45,28 +41,17 @@ interface BillListProps {
 }
 
 export function BillList({ filter, totals }: BillListProps): ReactElement {
-  const navigation = useAppNavigation();
   const query = usePagedQuery(
     ['posBills', filter],
     (company, cursor: number | null) => getBillPage(company, filter, cursor),
   );
-
-  function openBill({ billId, status }: PosBill): void {
-    navigation.navigate(status === 'draft' ? 'PosBillForm' : 'PosBill', {
-      billId,
-    });
-  }
 
   return (
     <QueryView query={query}>
       {bills => (
         <FlatList
           data={bills}
-          renderItem={({ item }) => (
-            <Touchable onPress={() => openBill(item)}>
-              <BillCard bill={item} />
-            </Touchable>
-          )}
+          renderItem={({ item }) => <BillListRow bill={item} />}
           keyExtractor={bill => String(bill.billId)}
           ListHeaderComponent={<BillTotalsCard totals={totals} />}
           ListEmptyComponent={<NoBills filter={filter} />}

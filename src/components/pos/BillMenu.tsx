@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Pencil from 'lucide-react-native/icons/pencil';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
@@ -12,9 +13,14 @@ import { IconButton } from '../common/IconButton';
 import { OptionSheet, type SheetOption } from '../common/OptionSheet';
 import { BillConfirmDialog } from './BillConfirmDialog';
 
-type MenuAction = 'printConfig' | 'cancel' | 'delete';
+type MenuAction = 'printConfig' | 'edit' | 'cancel' | 'delete';
 
-export function BillMenu({ bill }: { bill: PosBill }): ReactElement {
+interface BillMenuProps {
+  bill: PosBill;
+  onDeleted?(): void;
+}
+
+export function BillMenu({ bill, onDeleted }: BillMenuProps): ReactElement {
   const { t } = useTranslation(['pos', 'documents']);
   const company = useCompany();
   const navigation = useAppNavigation();
@@ -31,11 +37,14 @@ export function BillMenu({ bill }: { bill: PosBill }): ReactElement {
     },
   ];
   if (bill.status === 'saved') {
-    options.push({
-      value: 'cancel',
-      icon: Ban,
-      label: t('confirm.cancel.label'),
-    });
+    options.push(
+      { value: 'edit', icon: Pencil, label: t('bill.edit') },
+      {
+        value: 'cancel',
+        icon: Ban,
+        label: t('confirm.cancel.label'),
+      },
+    );
   }
   if (bill.tallyVoucherId === null) {
     options.push({
@@ -49,14 +58,17 @@ export function BillMenu({ bill }: { bill: PosBill }): ReactElement {
     if (action === 'printConfig') {
       closeModal();
       navigation.push('PrintConfig');
+    } else if (action === 'edit') {
+      closeModal();
+      navigation.navigate('PosBillForm', { billId: bill.billId });
     } else {
       setOpenModal(action);
     }
   }
 
-  async function deleteAndClose(): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     await deleteBill(company, bill.billId);
-    navigation.goBack();
+    onDeleted?.();
   }
 
   return (
@@ -84,7 +96,7 @@ export function BillMenu({ bill }: { bill: PosBill }): ReactElement {
       {openModal === 'delete' && (
         <BillConfirmDialog
           action="delete"
-          onConfirm={deleteAndClose}
+          onConfirm={confirmDeletion}
           onClose={closeModal}
         />
       )}

@@ -8,13 +8,14 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCompany } from '../../hooks/useCompany';
 import { buildBillDocument } from '../../services/pos/billDocument';
 import { spacing } from '../../theme';
+import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { DocumentPreview } from '../documents/DocumentPreview';
 import { PrintAndShareButtons } from '../sharing/PrintAndShareButtons';
-import { BillCard } from './BillCard';
 import { BillMenu } from './BillMenu';
 import { BillStatusBanner } from './BillStatusBanner';
+import { BillSummary } from './BillSummary';
 import { SendBillButton } from './SendBillButton';
 
 export function BillView({ bill }: { bill: PosBill }): ReactElement {
@@ -39,7 +40,7 @@ export function BillView({ bill }: { bill: PosBill }): ReactElement {
               onPress={() => navigation.navigate('PosBillForm', { billId })}
             />
           )}
-          <BillMenu bill={bill} />
+          <BillMenu bill={bill} onDeleted={navigation.goBack} />
         </>
       }
       footer={
@@ -50,7 +51,9 @@ export function BillView({ bill }: { bill: PosBill }): ReactElement {
       }
     >
       <View style={styles.summary}>
-        <BillCard bill={bill} />
+        <Card hasPadding={false}>
+          <BillSummary bill={bill} />
+        </Card>
         <BillStatusBanner bill={bill} />
       </View>
       <DocumentPreview request={{ kind: 'posBill', billId }} />

@@ -44,3 +44,23 @@ it('shows the next number after the prefix is changed', async () => {
 
   expect(await screen.findByText('Next bill: SHOP/1')).toBeOnTheScreen();
 });
+
+it('deletes a bill from its menu and stays on the list', async () => {
+  await openList();
+
+  await pressButton('More actions');
+  await pressButton('Delete bill');
+  await pressButton('Delete bill');
+
+  await waitFor(() => expect(screen.queryByText('Ravi')).not.toBeOnTheScreen());
+  expect(screen.getByText('Asha')).toBeOnTheScreen();
+});
+
+it('opens the form of a bill from its menu', async () => {
+  await openList();
+
+  await pressButton('More actions');
+  await pressButton('Edit bill');
+
+  expect(await screen.findByDisplayValue('Ravi')).toBeOnTheScreen();
+});

@@ -11,7 +11,6 @@ import type {
 import { spacing, type Tone } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
-import { Card } from '../common/Card';
 import { formatCaption } from '../common/formatCaption';
 
 const STATUS_TONES: Record<BillStatus, Tone> = {
@@ -21,12 +20,12 @@ const STATUS_TONES: Record<BillStatus, Tone> = {
   cancelled: 'danger',
 };
 
-export function BillCard({ bill }: { bill: PosBill }): ReactElement {
+export function BillSummary({ bill }: { bill: PosBill }): ReactElement {
   const { t } = useTranslation('pos');
   const { details, status } = bill;
   const isCancelled = status === 'cancelled';
   return (
-    <Card style={styles.card}>
+    <View style={styles.summary}>
       <View style={styles.row}>
         <AppText variant="strong" numberOfLines={2} style={styles.text}>
           {getCustomerName(details) || t('walkIn')}
@@ -49,12 +48,16 @@ export function BillCard({ bill }: { bill: PosBill }): ReactElement {
         </AppText>
         <Badge tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />
       </View>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.tiny, paddingVertical: spacing.medium },
+  summary: {
+    gap: spacing.tiny,
+    paddingHorizontal: spacing.large,
+    paddingVertical: spacing.medium,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   text: { flex: 1 },
   cancelled: { textDecorationLine: 'line-through' },
