@@ -1,5 +1,5 @@
 import type { Paise } from '@lekhapal/workbook';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatBalance, formatRupees } from '../../accounting/money';
@@ -26,6 +26,7 @@ interface BalanceListProps {
   request: ReportRequest & BalanceViewOptions;
   rows: BalanceRow[];
   total?: BalanceAmounts;
+  renderLedgerFooter?(ledgerId: string): ReactNode;
 }
 
 function formatColumnAmount(amount: Paise): string {
@@ -52,6 +53,7 @@ export function BalanceList({
   request,
   rows,
   total,
+  renderLedgerFooter,
 }: BalanceListProps): ReactElement {
   const { t } = useTranslation(['common', 'financial']);
   const styles = useStyles();
@@ -66,20 +68,24 @@ export function BalanceList({
 
   function renderRow(row: BalanceRow): ReactElement {
     return (
-      <ReportRow
-        title={row.name}
-        amount={hasMovement ? formatBalance(getClosingBalance(row)) : ''}
-        amountCaption={formatOpening(row)}
-        depth={Math.min(row.depth, MAX_INDENT_DEPTH)}
-        isEmphasized={row.isGroup && row.depth === 0}
-        onPress={() => openTarget(row.target)}
-      >
-        <DebitCreditColumns
-          {...formatColumns(row, hasMovement)}
-          variant="amount"
-          color={row.depth === 0 && !hasMovement ? 'text' : 'neutral'}
-        />
-      </ReportRow>
+      <>
+        <ReportRow
+          title={row.name}
+          amount={hasMovement ? formatBalance(getClosingBalance(row)) : ''}
+          amountCaption={formatOpening(row)}
+          depth={Math.min(row.depth, MAX_INDENT_DEPTH)}
+          isEmphasized={row.isGroup && row.depth === 0}
+          onPress={() => openTarget(row.target)}
+        >
+          <DebitCreditColumns
+            {...formatColumns(row, hasMovement)}
+            variant="amount"
+            color={row.depth === 0 && !hasMovement ? 'text' : 'neutral'}
+          />
+        </ReportRow>
+        {row.target.kind === 'ledger' &&
+          renderLedgerFooter?.(row.target.ledgerId)}
+      </>
     );
   }
 

@@ -1,5 +1,5 @@
 import type { SqlReader } from '../../platform/sqlite';
-import { selectFirstRow, sql } from '../sqlFragment';
+import { selectFirstRow, selectRows, sql } from '../sqlFragment';
 import { LEDGER_IDENTITY_COLUMNS, type LedgerIdentity } from './partyQueries';
 
 export function selectLedgerIdentity(
@@ -22,4 +22,16 @@ export async function selectLedgerIdsByNumber(
     [mobileNumber],
   );
   return rows.map(row => row.ledgerId);
+}
+
+/** Returns the ledgers directly in the group. */
+export function selectGroupLedgerIdentities(
+  reader: SqlReader,
+  groupId: string,
+): Promise<LedgerIdentity[]> {
+  return selectRows(
+    reader,
+    sql`SELECT ${LEDGER_IDENTITY_COLUMNS} FROM ledgers
+    WHERE group_key = (SELECT group_key FROM ledger_groups WHERE group_id = ${groupId})`,
+  );
 }

@@ -6,6 +6,7 @@ import {
   upsertMobileOverride,
 } from '../../database/account/mobileOverrideQueries';
 import {
+  selectGroupLedgerIdentities,
   selectLedgerIdentity,
   selectLedgerIdsByNumber,
 } from '../../database/books/contactQueries';
@@ -58,6 +59,23 @@ export async function getLedgerContact(
     selectLedgerIdentity(reader, ledgerId),
   );
   return ledger && createLedgerContact(ledger, overrides);
+}
+
+/** Returns the ledgers directly in the group that have a mobile number, by ledger id. */
+export async function getGroupContacts(
+  company: CompanyContext,
+  groupId: string,
+): Promise<Map<string, LedgerContact>> {
+  const overrides = await getMobileOverrides(company);
+  const ledgers = await company.books.read(reader =>
+    selectGroupLedgerIdentities(reader, groupId),
+  );
+  return new Map(
+    ledgers
+      .map(ledger => createLedgerContact(ledger, overrides))
+      .filter(contact => contact.mobileNumbers.length > 0)
+      .map(contact => [contact.ledgerId, contact]),
+  );
 }
 
 /** Returns the debtors and creditors whose effective numbers include the E.164 `mobileNumber`. */
