@@ -66,6 +66,10 @@ function buildValuedItems(date: EpochDay): SqlFragment {
     AND valuation.from_date <= ${date} AND valuation.to_date >= ${date}`;
 }
 
+export function selectItemCount(reader: SqlReader): Promise<number> {
+  return selectSum(reader, sql`1`, sql`stock_items`);
+}
+
 export function selectStoredStockValue(
   reader: SqlReader,
   date: EpochDay,

@@ -1,7 +1,7 @@
 import type { i18n as I18n } from 'i18next';
 import { groupDigits } from '../../accounting/money';
 
-export const MAX_PDF_ROW_COUNT = 10_000;
+const MAX_PDF_ROW_COUNT = 10_000;
 
 type DocumentErrorCode = 'sharingDisabled' | 'tooManyRows' | 'notFound';
 

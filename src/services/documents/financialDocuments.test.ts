@@ -3,9 +3,9 @@ import { MAY, openJournal } from '../../../test/reportFigures';
 
 it.each([
   [2, 'Tools 2.00 Item 0 1 Nos 1.00 Item 1 1 Nos 1.00 Grand Total 2.00'],
-  [10_000, 'Tools 10,000.00 Grand Total 10,000.00'],
+  [1_001, 'Tools 1,001.00 Grand Total 1,001.00'],
 ])(
-  'prints the Stock Summary of %i items within the row limit',
+  'lists the items in the Stock Summary only up to 1,000: %i items',
   async (itemCount, expected) => {
     const item = {
       group: 'Tools',

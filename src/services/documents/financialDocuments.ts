@@ -1,4 +1,5 @@
-import { formatPeriod, type Period } from '../../accounting/periods';
+import { formatPeriod } from '../../accounting/periods';
+import { selectItemCount } from '../../database/books/stockQueries';
 import type { CompanyContext } from '../companyContext';
 import { getBalanceSheet } from '../financial/balanceSheet';
 import {
@@ -9,12 +10,10 @@ import {
 import { getProfitAndLoss } from '../financial/profitAndLoss';
 import { getProfitAndLossSections } from '../financial/reportSections';
 import { getTrialBalance } from '../financial/trialBalance';
-import { getItemPage } from '../masters/itemMasters';
 import { readInventoryValue } from '../stock/itemBalances';
-import { getStockSummary, type StockSummary } from '../stock/stockSummary';
+import { getStockSummary } from '../stock/stockSummary';
 import { buildStockSummaryTable } from '../stock/stockTables';
 import { getDocumentContext } from './documentContext';
-import { MAX_PDF_ROW_COUNT } from './documentError';
 import type { CompanyPeriodRequest } from './documentRequest';
 import { formatAmountLine, formatBold } from './messageText';
 import type { PreparedDocument } from './preparedDocument';
@@ -82,16 +81,8 @@ export async function buildTrialBalanceDocument(
   ]);
 }
 
-/** Lists every item if a PDF holds them, and otherwise the top-level summary. */
-async function getPrintableStockSummary(
-  company: CompanyContext,
-  period: Period,
-): Promise<StockSummary> {
-  const report = await getStockSummary(company, { period, isExpanded: true });
-  return report.rows.length <= MAX_PDF_ROW_COUNT
-    ? report
-    : getStockSummary(company, { period });
-}
+/** About 20 pages. For more items the document lists the groups, as the screen first does. */
+const MAX_LISTED_ITEM_COUNT = 1_000;
 
 /** The message needs only the total, so the rows are read when the HTML is rendered. */
 export async function buildStockSummaryDocument(
@@ -103,7 +94,7 @@ export async function buildStockSummaryDocument(
   const closingValue = await company.books.read(reader =>
     readInventoryValue(reader, period.to),
   );
-  const firstItemPage = await getItemPage(company, '', null);
+  const itemCount = await company.books.read(selectItemCount);
   return prepareDocument(context, {
     headings: [i18n.t('stock:summary.title'), formatPeriod(period)],
     summary: [
@@ -113,9 +104,12 @@ export async function buildStockSummaryDocument(
         ),
       ],
     ],
-    isEmpty: firstItemPage.rows.length === 0,
+    isEmpty: itemCount === 0,
     async renderHtml() {
-      const report = await getPrintableStockSummary(company, period);
+      const report = await getStockSummary(company, {
+        period,
+        isExpanded: itemCount <= MAX_LISTED_ITEM_COUNT,
+      });
       return renderReportHtml(context, buildStockSummaryTable(i18n, report));
     },
   });
