@@ -1,11 +1,11 @@
 import { appendFileSync } from 'node:fs';
 import path from 'node:path';
 
+const directory = process.env.SQL_LOG_DIRECTORY;
 const recordedStatements = new Set<string>();
 
 /** If `SQL_LOG_DIRECTORY` is set, writes each distinct statement there for dev/checkSql/main.ts. */
 export function recordStatement(sql: string): void {
-  const directory = process.env.SQL_LOG_DIRECTORY;
   if (directory && !recordedStatements.has(sql)) {
     recordedStatements.add(sql);
     appendFileSync(

@@ -21,14 +21,16 @@ function buildOppositeLedgerName(
   ledgerKey: SqlFragment,
   audience: StatementAudience,
 ): SqlFragment {
-  return sql`(
-    SELECT other_ledger.name FROM entries AS other
-    CROSS JOIN ledgers AS other_ledger ON other_ledger.ledger_key = other.ledger_key
+  const isVisible =
+    audience === 'party'
+      ? sql`EXISTS (SELECT 1 FROM ledgers WHERE ledger_key = other.ledger_key AND ${IS_VISIBLE_TO_PARTIES})`
+      : sql`1`;
+  return sql`(SELECT name FROM ledgers WHERE ledger_key = (
+    SELECT other.ledger_key FROM entries AS other
     WHERE other.voucher_key = page.voucher_key AND other.ledger_key <> ${ledgerKey}
-      AND (other.amount < 0) <> (page.amount < 0)
-      AND ${audience === 'party' ? IS_VISIBLE_TO_PARTIES : sql`1`}
+      AND (other.amount < 0) <> (page.amount < 0) AND ${isVisible}
     ORDER BY abs(other.amount) DESC, other.line_index LIMIT 1
-  )`;
+  ))`;
 }
 
 /** The owner sees the voucher's party on every ledger of an invoice, and on every cash or bank row. */
