@@ -30,6 +30,12 @@ export interface AgedParty {
   ageing: PartyAgeing;
 }
 
+export interface OutstandingTotals {
+  amount: Paise;
+  overdueAmount: Paise;
+  partyCount: number;
+}
+
 interface AgeingRow extends LedgerIdentity {
   totalAmount: Paise;
   overdueAmount: Paise;
@@ -57,6 +63,19 @@ function buildSlabColumns(
   );
 }
 
+function buildOverdueSum(asOfDate: EpochDay): SqlFragment {
+  return sql`sum(CASE WHEN due_date < ${asOfDate} THEN amount ELSE 0 END)`;
+}
+
+function buildMatchingBills(filter: OutstandingFilter): SqlFragment {
+  const matchesFilter = joinConditions([
+    buildPartyCondition(filter, 'stored'),
+    filter.side === 'receivable' ? sql`amount > 0` : sql`amount < 0`,
+    filter.overdueOnly === true && sql`due_date < ${filter.asOfDate}`,
+  ]);
+  return sql`ledgers CROSS JOIN open_bills USING (ledger_key) WHERE ${matchesFilter}`;
+}
+
 /**
  * The SQL equivalent of `getPartyAgeing` for the parties whose stored bills are valid on the
  * filter's date. It returns one row for each party instead of one for each bill.
@@ -68,25 +87,18 @@ export async function selectStoredAgeing(
   largestPartyCount?: number,
 ): Promise<AgedParty[]> {
   const { asOfDate } = filter;
-  const isOverdue = sql`due_date < ${asOfDate}`;
   const limit =
     largestPartyCount === undefined
       ? sql``
       : sql`ORDER BY abs(totalAmount) DESC, ledger_id LIMIT ${largestPartyCount}`;
-  const matchesFilter = joinConditions([
-    buildPartyCondition(filter, 'stored'),
-    filter.side === 'receivable' ? sql`amount > 0` : sql`amount < 0`,
-    filter.overdueOnly === true && isOverdue,
-  ]);
   const rows = await selectRows<AgeingRow>(
     reader,
     sql`SELECT ${LEDGER_IDENTITY_COLUMNS}, sum(amount) AS totalAmount,
-        sum(CASE WHEN ${isOverdue} THEN amount ELSE 0 END) AS overdueAmount,
+        ${buildOverdueSum(asOfDate)} AS overdueAmount,
         min(date) AS oldestDate, count(*) AS billCount,
         count(reference) < count(*) AS hasOpeningBalance
         ${buildSlabColumns(asOfDate, slabs)}
-      FROM ledgers CROSS JOIN open_bills USING (ledger_key)
-      WHERE ${matchesFilter}
+      FROM ${buildMatchingBills(filter)}
       GROUP BY ledgers.ledger_key ${limit}`,
   );
   const slabColumns = slabs.map((_, index) => `slab${index}` as const);
@@ -103,17 +115,16 @@ export async function selectStoredAgeing(
   }));
 }
 
-/** Sums the stored bills of each side that are valid on `asOfDate`. */
-export async function selectStoredSideTotals(
+/** Sums the parties that `selectStoredAgeing` lists. */
+export async function selectStoredTotals(
   reader: SqlReader,
-  asOfDate: EpochDay,
-): Promise<Record<OutstandingSide, Paise>> {
-  const [totals] = await selectRows<Record<OutstandingSide, Paise>>(
+  filter: OutstandingFilter,
+): Promise<OutstandingTotals> {
+  const [totals] = await selectRows<OutstandingTotals>(
     reader,
-    sql`SELECT coalesce(sum(max(amount, 0)), 0) AS receivable,
-        coalesce(sum(min(amount, 0)), 0) AS payable
-      FROM ledgers CROSS JOIN open_bills USING (ledger_key)
-      WHERE ${buildPartyCondition({ asOfDate }, 'stored')}`,
+    sql`SELECT coalesce(sum(amount), 0) AS amount, count(DISTINCT ledger_key) AS partyCount,
+        coalesce(${buildOverdueSum(filter.asOfDate)}, 0) AS overdueAmount
+      FROM ${buildMatchingBills(filter)}`,
   );
   return totals;
 }

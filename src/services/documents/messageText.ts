@@ -6,7 +6,7 @@ import { getPaymentDetails } from '../../documents/printContext';
 import type { DocumentContext } from './documentContext';
 
 /** Keeps a message short enough to be the caption of its PDF. */
-const MAX_LISTED_ROW_COUNT = 8;
+export const MAX_LISTED_ROW_COUNT = 8;
 
 /** Lines that are null, false or empty are left out. */
 export type MessageParagraph = (string | null | false | undefined)[];
@@ -46,8 +46,9 @@ export function formatMessageList<Row>(
   { i18n }: DocumentContext,
   rows: Row[],
   formatRow: (row: Row) => string,
+  totalRowCount = rows.length,
 ): MessageParagraph {
-  const count = rows.length - MAX_LISTED_ROW_COUNT;
+  const count = totalRowCount - MAX_LISTED_ROW_COUNT;
   return [
     ...rows.slice(0, MAX_LISTED_ROW_COUNT).map(row => `• ${formatRow(row)}`),
     count > 0 && i18n.t('documents:message.more', { count }),

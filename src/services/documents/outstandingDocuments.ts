@@ -1,8 +1,10 @@
 import type { AgeingTotals } from '../../accounting/ageing';
 import type { CompanyContext } from '../companyContext';
+import { getOutstandingSummary } from '../outstanding/outstandingOverview';
 import {
   buildPartyOutstandingTable,
   buildPartyWiseTable,
+  formatAsOfDate,
 } from '../outstanding/outstandingTables';
 import {
   formatBillLines,
@@ -22,14 +24,19 @@ import {
   formatBold,
   formatMessageList,
   formatUpiLine,
+  MAX_LISTED_ROW_COUNT,
   type MessageParagraph,
 } from './messageText';
 import type { PreparedDocument } from './preparedDocument';
-import { prepareReportDocument, renderReportHtml } from './reportDocument';
+import {
+  prepareDocument,
+  prepareReportDocument,
+  renderReportHtml,
+} from './reportDocument';
 
 function describeTotals(
   { i18n: { t } }: DocumentContext,
-  { amount, overdueAmount }: AgeingTotals,
+  { amount, overdueAmount }: Pick<AgeingTotals, 'amount' | 'overdueAmount'>,
 ): MessageParagraph {
   if (amount === 0) {
     return [t('documents:message.noOutstanding')];
@@ -83,20 +90,36 @@ export async function buildPartyOutstanding(
   };
 }
 
+/** The message needs only the largest parties, so the others are read when the HTML is rendered. */
 export async function buildCompanyOutstanding(
   company: CompanyContext,
   { side, asOfDate }: CompanyOutstandingRequest,
 ): Promise<PreparedDocument> {
   const context = await getDocumentContext(company);
-  const report = await getPartyWiseReport(company, { side, asOfDate });
-  return prepareReportDocument(
-    context,
-    buildPartyWiseTable(context.i18n, report),
-    [
-      describeTotals(context, report.totals),
-      formatMessageList(context, report.rows, party =>
-        formatAmountLine(party.name, Math.abs(party.amount)),
+  const { i18n } = context;
+  const summary = await getOutstandingSummary(
+    company,
+    { side, asOfDate },
+    MAX_LISTED_ROW_COUNT,
+  );
+  return prepareDocument(context, {
+    headings: [
+      i18n.t(`outstanding:sides.${side}`),
+      formatAsOfDate(i18n, asOfDate),
+    ],
+    summary: [
+      describeTotals(context, summary),
+      formatMessageList(
+        context,
+        summary.largestParties,
+        party => formatAmountLine(party.name, Math.abs(party.amount)),
+        summary.partyCount,
       ),
     ],
-  );
+    isEmpty: summary.partyCount === 0,
+    async renderHtml() {
+      const report = await getPartyWiseReport(company, { side, asOfDate });
+      return renderReportHtml(context, buildPartyWiseTable(i18n, report));
+    },
+  });
 }

@@ -13,7 +13,10 @@ import { sumBy } from '../../accounting/money';
 import { generateBooks } from '../../demo/generateBooks';
 import { getLedgerBalances } from '../financial/ledgerBalances';
 import { getBillWiseReport } from './billWiseReport';
-import { getOutstandingOverview } from './outstandingOverview';
+import {
+  getOutstandingOverview,
+  getOutstandingSummary,
+} from './outstandingOverview';
 import { getPartyWiseReport } from './partyWiseReport';
 
 /** Runs `assertProperty` on arbitrary companies, each with an arbitrary date as today. */
@@ -99,3 +102,23 @@ it('gives Home the five largest of more than five overdue parties', async () => 
   expect(rows.length).toBeGreaterThan(5);
   expect(overdueParties).toEqual(rows.slice(0, 5));
 });
+
+it.each(OUTSTANDING_SIDES)(
+  'summarises the %s report with its totals and first rows',
+  side =>
+    assertForAllCompanies(async (company, asOfDate) => {
+      const { totals, rows } = await getPartyWiseReport(company, {
+        side,
+        asOfDate,
+      });
+
+      expect(
+        await getOutstandingSummary(company, { side, asOfDate }, 2),
+      ).toEqual({
+        amount: totals.amount,
+        overdueAmount: totals.overdueAmount,
+        partyCount: rows.length,
+        largestParties: rows.slice(0, 2),
+      });
+    }),
+);

@@ -95,7 +95,7 @@ function formatPartyName(i18n: I18n, row: OutstandingRow): string {
     : row.name;
 }
 
-function formatAsOfDate(i18n: I18n, asOfDate: EpochDay): string {
+export function formatAsOfDate(i18n: I18n, asOfDate: EpochDay): string {
   return i18n.t('outstanding:asOf', { date: formatDate(asOfDate) });
 }
 
