@@ -68,7 +68,7 @@ export function selectListedBills(
   return selectRows(
     reader,
     sql`SELECT bill_id AS posBillId, voucher_id AS voucherId, date, number AS voucherNumber,
-      number_order AS numberOrder, 'sales' AS voucherType, 'POS Sales' AS typeName, status = 'cancelled' AS cancelled,
+      'sales' AS voucherType, 'POS Sales' AS typeName, status = 'cancelled' AS cancelled,
       coalesce(customer_name, ${scope.walkInLabel}) AS particulars, ${buildAmountColumns(amount => amount)}
     FROM (SELECT *, 'lekhapal:pos:' || bill_id AS voucher_id FROM pos_bills)
     WHERE ${buildFilterCondition(scope, narrowFilterToCursor(filter, range))} ${buildRangeClauses(range)}`,

@@ -1,5 +1,6 @@
 import { VOUCHER_TYPES, type VoucherType } from '@lekhapal/workbook';
 import type { TaxedAmounts } from '../../accounting/gst';
+import { getNumberOrder } from '../../accounting/numberOrder';
 import type { SqlReader } from '../../platform/sqlite';
 import {
   joinConditions,
@@ -98,7 +99,7 @@ export function buildRangeClauses({
   const [direction, comparison] =
     order === 'oldestFirst' ? [sql`ASC`, sql`>`] : [sql`DESC`, sql`<`];
   const followsCursor = after
-    ? sql`(+date, number_order, voucher_id) ${comparison} (${after.date}, ${after.numberOrder}, ${after.voucherId})`
+    ? sql`(+date, number_order, voucher_id) ${comparison} (${after.date}, ${getNumberOrder(after.voucherNumber)}, ${after.voucherId})`
     : sql`1`;
   return sql`AND ${followsCursor}
     ORDER BY date ${direction}, number_order ${direction}, voucher_id ${direction}
@@ -117,7 +118,7 @@ export function selectListedVouchers(
   );
   return selectRows(
     reader,
-    sql`SELECT voucher_id AS voucherId, date, number AS voucherNumber, number_order AS numberOrder,
+    sql`SELECT voucher_id AS voucherId, date, number AS voucherNumber,
       type AS voucherType, type_name AS typeName, cancelled,
       (SELECT name FROM ledgers WHERE ledger_key = voucher.main_ledger_key) AS particulars,
       total_amount AS totalAmount, taxable_amount AS taxableAmount, cgst_amount AS cgstAmount,

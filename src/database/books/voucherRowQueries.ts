@@ -1,4 +1,5 @@
 import type { EpochDay, VoucherType } from '@lekhapal/workbook';
+import { getNumberOrder } from '../../accounting/numberOrder';
 import type { Period } from '../../accounting/periods';
 import type { SqlReader } from '../../platform/sqlite';
 import {
@@ -35,12 +36,11 @@ export interface VoucherRowFilter {
 
 export interface VoucherSortKey {
   date: EpochDay;
-  numberOrder: string;
+  voucherNumber: string;
   voucherId: string;
 }
 
 export interface VoucherRow extends VoucherSortKey {
-  voucherNumber: string;
   voucherType: VoucherType;
   typeName: string | null;
   particulars: string | null;
@@ -84,7 +84,7 @@ function buildPageCondition(
     ), ${to})`;
   return after
     ? sql`${isInDateRange} AND (voucher.date, voucher.number_order, voucher.voucher_id)
-      > (${after.date}, ${after.numberOrder}, ${after.voucherId})`
+      > (${after.date}, ${getNumberOrder(after.voucherNumber)}, ${after.voucherId})`
     : isInDateRange;
 }
 
@@ -100,7 +100,7 @@ export function selectVoucherRows<Row extends VoucherRow>(
     : sql`line.date BETWEEN ${filter.period.from} AND ${filter.period.to}`;
   return selectRows(
     reader,
-    sql`SELECT date, number_order AS numberOrder, voucher_id AS voucherId, number AS voucherNumber,
+    sql`SELECT date, voucher_id AS voucherId, number AS voucherNumber,
       type AS voucherType, type_name AS typeName, ${source.resultColumns}
     FROM (
       SELECT line.date AS date, line.voucher_key AS voucher_key, voucher_id, number, number_order,

@@ -1,3 +1,4 @@
+import { getNumberOrder } from '../../accounting/numberOrder';
 import type {
   ListedVoucher,
   VoucherOrder,
@@ -11,9 +12,11 @@ function isEarlierVoucher(
   if (first.date !== second.date) {
     return first.date < second.date;
   }
-  return first.numberOrder === second.numberOrder
+  const firstOrder = getNumberOrder(first.voucherNumber);
+  const secondOrder = getNumberOrder(second.voucherNumber);
+  return firstOrder === secondOrder
     ? first.voucherId < second.voucherId
-    : first.numberOrder < second.numberOrder;
+    : firstOrder < secondOrder;
 }
 
 /** Merges two lists that are each sorted in `order`, in linear time. */

@@ -248,17 +248,17 @@ describe('getStatementPage', () => {
     },
   );
 
-  it('has no cursor after exactly one page of rows', async () => {
+  it('ends with an empty page after exactly one page of rows', async () => {
     const company = await openJournal({
       vouchers: Array(PAGE_ROW_COUNT).fill(createCashSale('2026-05-01', 1)),
     });
 
-    const page = await getStatementPage(
-      company,
-      { ledgerId: 'Cash', period: MAY },
-      null,
-    );
+    const request = { ledgerId: 'Cash', period: MAY };
+    const { nextCursor } = await getStatementPage(company, request, null);
 
-    expect(page.nextCursor).toBeNull();
+    expect(await getStatementPage(company, request, nextCursor)).toMatchObject({
+      rows: [],
+      nextCursor: null,
+    });
   });
 });

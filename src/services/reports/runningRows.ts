@@ -61,12 +61,10 @@ async function readRowPage<Row extends RunningRow>(
   { source, filter, openingBalance, getChange }: RunningRowQuery<Row>,
   cursor: RowCursor | null,
 ): Promise<Page<Row, RowCursor>> {
-  // The extra row shows whether another page follows.
-  const selectedRows = await selectVoucherRows<Row>(reader, source, filter, {
+  const rows = await selectVoucherRows<Row>(reader, source, filter, {
     after: cursor,
-    limit: PAGE_ROW_COUNT + 1,
+    limit: PAGE_ROW_COUNT,
   });
-  const rows = selectedRows.slice(0, PAGE_ROW_COUNT);
   if (hasRowFilter(filter)) {
     const totals = await selectRunningTotals(
       reader,
@@ -84,8 +82,7 @@ async function readRowPage<Row extends RunningRow>(
       getChange,
     );
   }
-  const hasNextPage = selectedRows.length > rows.length;
-  return { rows, nextCursor: hasNextPage ? rows[rows.length - 1] : null };
+  return { rows, nextCursor: rows[PAGE_ROW_COUNT - 1] ?? null };
 }
 
 async function readAllRows<Row extends RunningRow>(
